@@ -1,0 +1,5 @@
+import release from "../release.json";
+
+export { SPECIALTIES } from "./specialties";
+
+export const CONTENT_VERSION: number = release.contentVersion;
