@@ -2,4 +2,4 @@ import release from "../release.json";
 
 export { SPECIALTIES } from "./specialties";
 
-export const CONTENT_VERSION: number = release.contentVersion;
+export const CONTENT_VERSION = release.contentVersion;
