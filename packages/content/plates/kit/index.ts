@@ -1,0 +1,11 @@
+export { along, between, rungs, section, wavy } from "./curves";
+export { highlight, shadow, strokes, wash } from "./details";
+export { clipped, faded, mirrored, paired, placed, translucent } from "./groups";
+export { TISSUES, type Tissue, type Tones } from "./palette";
+export { part, zone, type PartStyle } from "./parts";
+export type { Plate, PlateLabel } from "./plate";
+export { flip, MIDLINE, readPoints, series, shift, step, type Point, type Points } from "./points";
+export { merge, oval, pierce, scalloped, symmetric, tube, type Area } from "./shapes";
+export type { Figure } from "./svg";
+export { lobules, stipple } from "./textures";
+export { tubes } from "./tubes";
