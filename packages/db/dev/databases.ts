@@ -18,7 +18,8 @@ function urlOnSameServer(name: string): string {
   return url.href;
 }
 
-async function administer(statement: SQL): Promise<void> {
+/** Runs a statement about a database from outside it. */
+export async function administer(statement: SQL): Promise<void> {
   await withConnection(urlOnSameServer("postgres"), (db) => db.execute(statement));
 }
 

@@ -37,7 +37,7 @@ export async function acceptPush(
   if (!accountExists) throw new ApiError("unauthorized");
 
   const refusedIds = cardStates.filter(isAhead).map(({ termId }) => termId);
-  if (settingsAreAhead) refusedIds.push(SETTINGS_RECORD_ID);
+  if (settingsAreAhead) refusedIds.unshift(SETTINGS_RECORD_ID);
   return {
     refused: refusedIds.map((id) => ({ id, error: "stamp_in_future" })),
     serverTime: new Date().toISOString(),

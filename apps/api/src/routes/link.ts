@@ -5,13 +5,14 @@ import type { Services } from "../lib/services";
 import { redeemCode, sendCode } from "../lib/signInCodes";
 import { revokeToken } from "../lib/tokens";
 import { requiredToken } from "../middleware/bearerToken";
+import { smallBody } from "../middleware/bodySize";
 import { clientNetwork } from "../middleware/clientNetwork";
-import { bodyUpTo, jsonBody } from "../middleware/jsonBody";
+import { jsonBody } from "../middleware/jsonBody";
 
 export function linkRoutes(services: Services) {
   const { db, limiter, proxyHops } = services;
   return new Hono()
-    .post("/", bodyUpTo(16), jsonBody(codeAnswerSchema.or(codeRequestSchema)), async (c) => {
+    .post("/", smallBody, jsonBody(codeAnswerSchema.or(codeRequestSchema)), async (c) => {
       const step = c.req.valid("json");
       const client = clientNetwork(c, proxyHops);
 
@@ -28,7 +29,7 @@ export function linkRoutes(services: Services) {
       );
       return c.json({ challengeId }, 202);
     })
-    .delete("/", requiredToken(db), async (c) => {
+    .delete("/", requiredToken(db), smallBody, async (c) => {
       await revokeToken(db, c.get("device"));
       return c.body(null, 204);
     });

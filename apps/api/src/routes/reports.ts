@@ -3,14 +3,15 @@ import { Hono } from "hono";
 import { storeReport } from "../lib/reports";
 import type { Services } from "../lib/services";
 import { optionalToken } from "../middleware/bearerToken";
+import { smallBody } from "../middleware/bodySize";
 import { clientNetwork } from "../middleware/clientNetwork";
-import { bodyUpTo, jsonBody } from "../middleware/jsonBody";
+import { jsonBody } from "../middleware/jsonBody";
 
 export function reportRoutes({ db, limiter, proxyHops }: Services) {
   return new Hono().post(
     "/",
     optionalToken(db),
-    bodyUpTo(16),
+    smallBody,
     jsonBody(errorReportSchema),
     async (c) => {
       const report = c.req.valid("json");

@@ -10,7 +10,8 @@ import { acceptPush } from "../lib/push";
 import type { Services } from "../lib/services";
 import type { LinkedDevice } from "../lib/tokens";
 import { requiredToken } from "../middleware/bearerToken";
-import { bodyUpTo, jsonBody } from "../middleware/jsonBody";
+import { pageSizedBody, smallBody } from "../middleware/bodySize";
+import { jsonBody } from "../middleware/jsonBody";
 
 export function syncRoutes({ db, limiter }: Services) {
   const linked = requiredToken(db);
@@ -32,10 +33,10 @@ export function syncRoutes({ db, limiter }: Services) {
         "Content-Length": String(Buffer.byteLength(page)),
       });
     })
-    .post("/", linked, limited, bodyUpTo(1024), jsonBody(pushRequestSchema), async (c) =>
+    .post("/", linked, limited, pageSizedBody, jsonBody(pushRequestSchema), async (c) =>
       c.json(await acceptPush(db, c.get("device").userId, c.req.valid("json"))),
     )
-    .delete("/", linked, async (c) => {
+    .delete("/", linked, smallBody, async (c) => {
       if (c.req.query("confirm") !== "true") throw new ApiError("confirmation_required");
       await deleteAccount(db, c.get("device").userId);
       return c.body(null, 204);
