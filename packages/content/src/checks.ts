@@ -73,6 +73,8 @@ export function checkCollection(drafts: readonly TermDraft[], history: IdHistory
     ...faults,
     ...findRepeats(terms, "id", (term) => term.id),
     ...findRepeats(terms, "german", headwordKey),
+    // A card tells two senses apart by their specialty.
+    ...findRepeats(terms, "specialtyId", (term) => `${term.german}|${term.specialtyId}`),
     ...findBrokenIds(drafts, history),
   ];
 }
