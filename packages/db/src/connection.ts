@@ -41,6 +41,18 @@ export async function withConnection<T>(
   }
 }
 
+/** Drizzle prepares only what its builder can say. This prepares plain SQL, and fails alike. */
+export async function runPrepared<Row extends pg.QueryResultRow>(
+  db: PooledDatabase,
+  statement: { name: string; text: string; values: unknown[] },
+): Promise<pg.QueryResult<Row>> {
+  try {
+    return await db.$client.query<Row>(statement);
+  } catch (cause) {
+    throw new DrizzleQueryError(statement.text, statement.values, cause as Error);
+  }
+}
+
 /** Whether a query failed for the database's state, and not for a fault in the query. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) return false;

@@ -1,4 +1,4 @@
-import type { Database } from "@wortvisite/db";
+import type { PooledDatabase } from "@wortvisite/db";
 import {
   beatsServerCopy,
   latestAcceptedStamp,
@@ -21,7 +21,7 @@ function latestOfEachTerm(cards: CardState[]): CardState[] {
 }
 
 export async function acceptPush(
-  db: Database,
+  db: PooledDatabase,
   userId: string,
   { cardStates, reviewLogs, settings }: PushRequest,
 ): Promise<PushReply> {

@@ -1,11 +1,11 @@
-import type { Database } from "@wortvisite/db";
+import type { PooledDatabase } from "@wortvisite/db";
 import type { Logger } from "pino";
 import type { KeyedHash } from "./keyedHash";
 import type { Mailer } from "./mailer";
 import type { RateLimiter } from "./rateLimiter";
 
 export interface Services {
-  db: Database;
+  db: PooledDatabase;
   logger: Logger;
   keyedHash: KeyedHash;
   mailer: Mailer;

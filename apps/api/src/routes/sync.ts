@@ -1,6 +1,5 @@
 import { pushRequestSchema } from "@wortvisite/shared";
 import { Hono } from "hono";
-import { compress } from "hono/compress";
 import { createMiddleware } from "hono/factory";
 import { deleteAccount } from "../lib/accounts";
 import { ApiError } from "../lib/apiError";
@@ -11,6 +10,7 @@ import type { Services } from "../lib/services";
 import type { LinkedDevice } from "../lib/tokens";
 import { requiredToken } from "../middleware/bearerToken";
 import { pageSizedBody, smallBody } from "../middleware/bodySize";
+import { compressedJson } from "../middleware/compressedJson";
 import { jsonBody } from "../middleware/jsonBody";
 
 export function syncRoutes({ db, limiter }: Services) {
@@ -21,17 +21,10 @@ export function syncRoutes({ db, limiter }: Services) {
   });
 
   return new Hono()
-    .get("/", linked, limited, compress(), async (c) => {
+    .get("/", linked, limited, async (c) => {
       const since = c.req.query("since");
-      const page = await pullPage(
-        db,
-        c.get("device").userId,
-        since ? parseCursor(since) : undefined,
-      );
-      return c.body(page, 200, {
-        "Content-Type": "application/json",
-        "Content-Length": String(Buffer.byteLength(page)),
-      });
+      const cursor = since ? parseCursor(since) : undefined;
+      return compressedJson(c, await pullPage(db, c.get("device").userId, cursor));
     })
     .post("/", linked, limited, pageSizedBody, jsonBody(pushRequestSchema), async (c) =>
       c.json(await acceptPush(db, c.get("device").userId, c.req.valid("json"))),
