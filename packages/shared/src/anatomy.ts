@@ -21,7 +21,7 @@ export interface AnatomyLabel {
   x: number;
   /** From 0 at the image's top to 1 at its bottom. */
   y: number;
-  /** Without its article, and with a leading adjective in lower case: "rechter Vorhof". */
+  /** A singular without its article, with a leading adjective in lower case: "rechter Vorhof". */
   de: string;
   article: Article;
   en: string;

@@ -1,0 +1,30 @@
+import type { Rating } from "@wortvisite/shared";
+import { isDueAt, type Schedule } from "./scheduler";
+
+export interface CardLoop {
+  /** The first one is on show. The loop is over when none is left. */
+  pendingIds: readonly string[];
+  /** Cards rated Again, which rejoin when their minutes are over; soonest first. */
+  waiting: readonly Schedule[];
+  ratings: readonly Rating[];
+}
+
+export function openLoop(termIds: readonly string[], waiting: readonly Schedule[]): CardLoop {
+  return { pendingIds: [...new Set(termIds)], waiting, ratings: [] };
+}
+
+/** The loop after the card on show was rated with this outcome. */
+export function advanceLoop(
+  loop: CardLoop,
+  rating: Rating,
+  outcome: Schedule | null,
+  now: Date,
+): CardLoop {
+  const isDue = isDueAt(now);
+  const waiting = outcome?.status === "learning" ? [...loop.waiting, outcome] : loop.waiting;
+  return {
+    pendingIds: [...waiting.filter(isDue).map(({ termId }) => termId), ...loop.pendingIds.slice(1)],
+    waiting: waiting.filter((card) => !isDue(card)),
+    ratings: [...loop.ratings, rating],
+  };
+}
