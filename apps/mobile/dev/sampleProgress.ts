@@ -1,0 +1,40 @@
+import { schedule, type Random } from "@wortvisite/learning";
+import type { CardState, ReviewLog } from "@wortvisite/shared";
+import { millisecondsInDay } from "date-fns/constants";
+
+export interface SampleSize {
+  cards: number;
+  logs: number;
+  days: number;
+}
+
+const MISS_RATE = 0.15;
+
+/** Made-up reviews, evenly spread over the days up to this time yesterday, and the cards they leave. */
+export function sampleProgress(
+  termIds: string[],
+  size: SampleSize,
+  now: Date,
+  random: Random = Math.random,
+) {
+  const cards = new Map<string, CardState>();
+  const reviewLogs: ReviewLog[] = [];
+  for (let index = 0; index < size.logs; index += 1) {
+    const termId = termIds[index % size.cards];
+    if (termId === undefined) throw new RangeError(`There are only ${termIds.length} terms`);
+    const daysAgo = 1 + size.days * (1 - index / size.logs);
+    const time = new Date(now.getTime() - daysAgo * millisecondsInDay);
+    const at = time.toISOString();
+    const rating = random() < MISS_RATE ? "again" : "good";
+    cards.set(termId, { ...schedule(termId, cards.get(termId), rating, time), updatedAt: at });
+    reviewLogs.push({
+      id: crypto.randomUUID(),
+      termId,
+      mode: "training",
+      rating,
+      correct: rating === "good",
+      at,
+    });
+  }
+  return { cardStates: [...cards.values()], reviewLogs };
+}

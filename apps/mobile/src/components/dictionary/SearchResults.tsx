@@ -1,0 +1,56 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import { useEffect, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import type { Collection } from "../../stores/collection";
+import { column, space } from "../../theme/tokens";
+import { Button, EmptyState, Stack, Text } from "../ui";
+import { TermList } from "./TermList";
+
+interface Props {
+  collection: Collection;
+  query: string;
+  specialtyId: string | undefined;
+  onSearchEverywhere: () => void;
+}
+
+export function SearchResults({ collection, query, specialtyId, onSearchEverywhere }: Props) {
+  const { t } = useTranslation();
+
+  // The index is built once the list is drawn, and so before the first key.
+  useEffect(() => {
+    const timer = setTimeout(collection.searcher);
+    return () => clearTimeout(timer);
+  }, [collection]);
+
+  const terms = useMemo(() => {
+    const found = query.trim() ? collection.searcher()(query) : collection.terms;
+    return specialtyId ? found.filter((term) => term.specialtyId === specialtyId) : found;
+  }, [collection, query, specialtyId]);
+
+  if (terms.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <EmptyState
+          icon={SearchX}
+          title={t("dictionary.noneTitle")}
+          message={t("dictionary.noneMessage")}
+        >
+          {specialtyId && (
+            <Button label={t("dictionary.searchEverywhere")} onPress={onSearchEverywhere} />
+          )}
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+  return (
+    <Stack gap="sm" fill style={styles.results}>
+      <Text aria-live="polite" variant="overline" tone="subtle">
+        {t("counts.terms", { count: terms.length })}
+      </Text>
+      <TermList terms={terms} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ results: { ...column, paddingBottom: space.sm } });

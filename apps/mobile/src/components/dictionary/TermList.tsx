@@ -1,0 +1,42 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import type { StoredTerm } from "../../lib/db/schema";
+import { themedStyles } from "../../theme/theme";
+import { TermRow } from "../term/TermRow";
+import { Card } from "../ui";
+
+/** New results start at the top, whatever was in view before. */
+const NO_ANCHORING = { disabled: true };
+
+const renderTerm = ({ item }: { item: StoredTerm }) => <TermRow term={item} />;
+
+function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+export function TermList({ terms }: { terms: StoredTerm[] }) {
+  const styles = useStyles();
+  const list = useRef<FlashListRef<StoredTerm>>(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [terms]);
+
+  return (
+    <Card padding="none" fill style={styles.card}>
+      <FlashList
+        ref={list}
+        data={terms}
+        renderItem={renderTerm}
+        ItemSeparatorComponent={Divider}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ surfaces }) => ({
+  card: { overflow: "hidden" },
+  divider: { height: 1, backgroundColor: surfaces.border },
+}));

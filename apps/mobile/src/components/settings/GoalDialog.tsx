@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { Button, Dialog } from "../ui";
+import { GoalPicker, useGoalDraft } from "./GoalPicker";
+
+export function GoalDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const draft = useGoalDraft();
+  return (
+    <Dialog title={t("goal.title")} onDismiss={onClose}>
+      <GoalPicker {...draft} />
+      <Button
+        label={t("common.save")}
+        disabled={draft.goal === undefined}
+        onPress={draft.saveThen(onClose)}
+      />
+      <Button variant="text" label={t("common.cancel")} onPress={onClose} />
+    </Dialog>
+  );
+}

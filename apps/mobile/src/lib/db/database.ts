@@ -1,0 +1,31 @@
+import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
+import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
+import pLimit from "p-limit";
+
+export type SqlValue = string | number | null;
+
+/** Runs one statement and gives its rows as arrays. */
+export type RunSql = (statement: string, params: SqlValue[]) => Promise<unknown[]>;
+
+export type Queries = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
+
+type Turn = <Result>(work: (db: Queries) => PromiseLike<Result>) => Promise<Result>;
+
+export interface Database {
+  read: Turn;
+  /** All of the work is stored, or none of it. */
+  write: Turn;
+}
+
+/** There is one connection, so work takes turns: nothing may run inside another's transaction. */
+export function createDatabase(runSql: RunSql): Database {
+  const db = drizzle(
+    async (statement, params: SqlValue[]) => ({ rows: await runSql(statement, params) }),
+    { casing: "snake_case" },
+  );
+  const inTurn = pLimit(1);
+  return {
+    read: (work) => inTurn(() => work(db)),
+    write: (work) => inTurn(() => db.transaction(async (transaction) => work(transaction))),
+  };
+}

@@ -1,0 +1,86 @@
+import {
+  SYNC_PAGE_RECORDS,
+  type CardState,
+  type Instant,
+  type ReviewLog,
+} from "@wortvisite/shared";
+import { and, eq, getTableColumns, gt, not, notInArray, sql } from "drizzle-orm";
+import { isAmong, replaceRows } from "./bulk";
+import { cardColumns } from "./cards";
+import type { Queries } from "./database";
+import { cardStates, disputableAnswer, reviewLogs, undoableRating } from "./schema";
+
+export interface Records {
+  cardStates: CardState[];
+  reviewLogs: ReviewLog[];
+}
+
+const { sent, ...logColumns } = getTableColumns(reviewLogs);
+const isUnsentCard = sql`${cardStates.serverStamp} is not ${cardStates.updatedAt}`;
+
+/** One push's worth of what the server lacks, without what can still be taken back. */
+export async function readUnsent(db: Queries, skippedTermIds: string[]): Promise<Records> {
+  const cards = await db
+    .select(cardColumns)
+    .from(cardStates)
+    .where(
+      and(
+        isUnsentCard,
+        not(isAmong(cardStates.termId, skippedTermIds)),
+        notInArray(
+          cardStates.termId,
+          db.select({ id: undoableRating.termId }).from(undoableRating),
+        ),
+      ),
+    )
+    .limit(SYNC_PAGE_RECORDS);
+  const logs = await db
+    .select(logColumns)
+    .from(reviewLogs)
+    .where(
+      and(
+        not(sent),
+        notInArray(reviewLogs.id, db.select({ id: undoableRating.logId }).from(undoableRating)),
+        notInArray(reviewLogs.id, db.select({ id: disputableAnswer.logId }).from(disputableAnswer)),
+      ),
+    )
+    .orderBy(reviewLogs.at)
+    .limit(SYNC_PAGE_RECORDS - cards.length);
+  return { cardStates: cards, reviewLogs: logs };
+}
+
+/** Notes the stamps that were sent, so a card that changed meanwhile stays unsent. */
+export async function markSent(db: Queries, records: Records): Promise<void> {
+  const stamps = Object.fromEntries(
+    records.cardStates.map((card) => [card.termId, card.updatedAt]),
+  );
+  await db
+    .update(cardStates)
+    .set({ serverStamp: sql`stamp.value` })
+    .from(sql`json_each(${JSON.stringify(stamps)}) as stamp`)
+    .where(eq(cardStates.termId, sql`stamp.key`));
+  const logIds = records.reviewLogs.map(({ id }) => id);
+  await db.update(reviewLogs).set({ sent: true }).where(isAmong(reviewLogs.id, logIds));
+}
+
+export async function markEverythingUnsent(db: Queries): Promise<void> {
+  await db.update(cardStates).set({ serverStamp: null });
+  await db.update(reviewLogs).set({ sent: false }).where(eq(sent, true));
+}
+
+/** Gives every unsent card stamped after `limit` the stamp that `restamp` chooses. */
+export async function restampUnsentCards(
+  db: Queries,
+  limit: Instant,
+  restamp: (stamp: Instant, serverStamp: Instant | null) => Instant,
+): Promise<void> {
+  const cards = await db
+    .select()
+    .from(cardStates)
+    .where(and(isUnsentCard, gt(cardStates.updatedAt, limit)));
+  await replaceRows(
+    db,
+    cardStates,
+    cards.map((card) => ({ ...card, updatedAt: restamp(card.updatedAt, card.serverStamp) })),
+  );
+}

@@ -1,0 +1,87 @@
+import { CONTENT_VERSION, SPECIALTIES } from "@wortvisite/content";
+import { EPOCH } from "@wortvisite/shared";
+import { loadAsync as loadFonts } from "expo-font";
+import { create } from "zustand";
+import { readAccount, updateAccount } from "../lib/db/account";
+import { installContent, type BundledContent } from "../lib/db/content";
+import { migrate } from "../lib/db/migrate";
+import { settleRating } from "../lib/db/ratings";
+import { settleAnswer } from "../lib/db/rounds";
+import { dropBrokenLink } from "../lib/sync/link";
+import { FONTS } from "../theme/typography";
+import { refreshAccount } from "./account";
+import { applyLanguage } from "./language";
+import { loadOnboarding } from "./onboarding";
+import { loadCards, loadTermOutlines } from "./progress";
+import { database } from "./services";
+import { loadSettings, useSettings } from "./settings";
+import { syncContext } from "./syncContext";
+import { toastOnFailure } from "./toast";
+
+interface Launch {
+  /** Fonts, settings and language are there, which is all that onboarding needs. */
+  canDraw: boolean;
+  storage: "opening" | "open" | "failed";
+  /** What a killed app left unfinished has been put right. */
+  canSync: boolean;
+}
+
+export const useLaunch = create<Launch>(() => ({
+  canDraw: false,
+  storage: "opening",
+  canSync: false,
+}));
+
+const BUNDLED_CONTENT: BundledContent = {
+  version: CONTENT_VERSION,
+  specialties: SPECIALTIES,
+  loadTerms: async () => (await import("@wortvisite/content/terms")).TERMS,
+};
+
+async function prepareInterface(): Promise<void> {
+  const settings = [loadSettings(), loadOnboarding()];
+  const fonts = loadFonts(FONTS);
+  toastOnFailure(Promise.all(settings), "errors.settingsUnreadable");
+  toastOnFailure(fonts, "errors.load");
+  await Promise.allSettled(settings);
+  const language = applyLanguage();
+  toastOnFailure(language);
+  await Promise.allSettled([fonts, language]);
+  useLaunch.setState({ canDraw: true });
+}
+
+async function openStorage(): Promise<void> {
+  try {
+    await migrate(database);
+    await installContent(database, BUNDLED_CONTENT);
+    await Promise.all([loadTermOutlines(), loadCards()]);
+    useLaunch.setState({ storage: "open" });
+  } catch (error) {
+    console.error(error);
+    useLaunch.setState({ storage: "failed" });
+  }
+}
+
+async function prepareSync(): Promise<void> {
+  await dropBrokenLink(syncContext());
+  await database.write(async (db) => {
+    await settleRating(db);
+    await settleAnswer(db);
+    // Settings older than the server's copy were lost on this device; a full pull brings them back.
+    const { settingsServerStamp } = await readAccount(db);
+    if (useSettings.getState().updatedAt < (settingsServerStamp ?? EPOCH)) {
+      await updateAccount(db, { cursor: null, settingsServerStamp: null });
+    }
+  });
+  await refreshAccount();
+  useLaunch.setState({ canSync: true });
+}
+
+/** Safe to run again after a failure. Nothing here ever deletes what is stored. */
+export function launch(): void {
+  useLaunch.setState({ storage: "opening", canSync: false });
+  const launched = Promise.all([openStorage(), prepareInterface()]).then(async () => {
+    if (useLaunch.getState().storage === "open") await prepareSync();
+  });
+  toastOnFailure(launched);
+}

@@ -1,0 +1,54 @@
+import { EPOCH, initialSettings, nextStamp, type Settings } from "@wortvisite/shared";
+import { getLocales } from "expo-localization";
+import { create } from "zustand";
+import { pickLanguage } from "../i18n";
+import { readSettings, writeSettings } from "../lib/settingsStorage";
+import { useAccount } from "./account";
+import { useOnboarding } from "./onboarding";
+import { toastOnFailure } from "./toast";
+
+export const useSettings = create<Settings>(() => initialSettings("en"));
+
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+/** If it throws, the defaults are in force. */
+export async function loadSettings(): Promise<void> {
+  const deviceLanguage = pickLanguage(getLocales().map(({ languageCode }) => languageCode));
+  useSettings.setState(initialSettings(deviceLanguage));
+  const stored = await readSettings();
+  if (stored) useSettings.setState(stored);
+}
+
+/** Shows the revised settings at once, and takes them back if they cannot be stored. */
+export async function reviseSettings(revise: (current: Settings) => Settings): Promise<void> {
+  const before = useSettings.getState();
+  const after = revise(before);
+  if (after === before) return;
+  const write = writeSettings(after);
+  lastWrite = Promise.allSettled([write]);
+  useSettings.setState(after, true);
+  try {
+    await write;
+  } catch (error) {
+    if (useSettings.getState() === after) useSettings.setState(before, true);
+    throw error;
+  }
+}
+
+export async function settingsWritten(): Promise<void> {
+  await lastWrite;
+}
+
+export function changeSettings(change: Partial<Settings>): void {
+  const stamped = (current: Settings): Settings => {
+    // Values from onboarding keep the epoch, so that a reinstall never overwrites the backup.
+    const isOnboarding = useOnboarding.getState().place !== "done" && current.updatedAt === EPOCH;
+    const serverNow = Date.now() + useAccount.getState().clockOffsetMs;
+    return {
+      ...current,
+      ...change,
+      updatedAt: isOnboarding ? EPOCH : nextStamp(serverNow, current.updatedAt),
+    };
+  };
+  toastOnFailure(reviseSettings(stamped));
+}
