@@ -13,7 +13,7 @@ import { isEnglishSpelling } from "./english";
 import { foldTyped, MAX_TYPED_LENGTH } from "./fold";
 import { createLexicon } from "./lexicon";
 import { lettersOf } from "./reading";
-import { isNearMiss, isSpelledRight } from "./wordingMatch";
+import { isNearMiss, isSpelledExactly, isSpelledRight } from "./wordingMatch";
 
 export interface AnswerGrade {
   /** `near` counts as correct, and the learner is shown the right spelling. */
@@ -57,12 +57,18 @@ export function createAnswerGrader(terms: readonly Term[]): AnswerGrader {
   const answerKey = createAnswerKey(terms);
 
   const gradeOne: AnswerGrader = (term, side, typed) => {
+    const isLiteral = (wording: Wording) => isSpelledExactly(wording, typed);
     const isSpelled = ({ text }: Wording) => isSpelledRight(text, typed);
     const isMissed = (wording: Wording) =>
       isSpelled(wording) || (!wording.isAbbreviation && isNearMiss(wording.text, typed, isWord));
     const isInEnglish = ({ text }: Wording) => isEnglishSpelling(text, typed, term.en);
 
     const accepted = answerKey(term, side);
+    if (term.type === "abbreviation" && !accepted.some(isLiteral)) {
+      // BAK is not BÄK without umlaut keys, nor is Immunglobuline a closed Immunglobulin E.
+      const other = soundingLike(typed).find((one) => one.term.id !== term.id && isLiteral(one));
+      if (other && accepted.some(isSpelled)) return refused(term, side, other.term);
+    }
     const exact = nearest(accepted.filter(isSpelled), typed);
     if (exact) return counted("right", exact, typed);
     if (isSpelledRight(questionFor(term, side), typed)) return refused(term, side);

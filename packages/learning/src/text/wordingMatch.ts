@@ -1,3 +1,4 @@
+import type { Wording } from "./acceptedWordings";
 import { splitArticle } from "./articles";
 import { foldLetters, foldTyped, joinWords } from "./fold";
 import { isSameWord, type IsWord } from "./misspelling";
@@ -25,6 +26,14 @@ export function isSpelledRight(wording: string, typed: string): boolean {
       spells(wanted, splitArticle(given).rest) ||
       spells(splitArticle(wanted).rest, given))
   );
+}
+
+/** Stricter: umlauts count, and so do the spaces of anything but an abbreviation. */
+export function isSpelledExactly({ text, isAbbreviation }: Wording, typed: string): boolean {
+  const [wanted, given] = [text, typed]
+    .map((words) => splitArticle(foldTyped(words)).rest)
+    .map((words) => (isAbbreviation ? joinWords(words) : words));
+  return wanted === given;
 }
 
 /** "Entzündung der Leber" as Leberentzündung; any other wording as its words. */

@@ -28,6 +28,8 @@ describe("a right answer", () => {
     ["Pyrexie", ["Febris"]],
     ["Typ-2-Diabetes", ["typ ٢ diabetes"]],
     ["i. v.", ["iv", "I.V."]],
+    ["ÖGD", ["OGD"]],
+    ["BÄK", ["BAeK"]],
     ["Kopfschmerzen", ["Kopfschmerzen / Kopfweh", "Kopfweh (Kopfschmerzen)"]],
   ])("for %s may be any of %j", (wanted, answers) => {
     for (const typed of answers) {
@@ -109,6 +111,8 @@ describe("a wrong answer", () => {
     ["Harnleiter", "Harnroehre", "Urethra"],
     ["Gallenblasenentzündung", "Blasenentzündung", "Zystitis"],
     ["EZ", "EK", "EK"],
+    ["BÄK", "bak", "BAK"],
+    ["Immunglobulin E", "Immunglobuline", "Ig"],
   ])("names the term that %s was confused with in %s", (wanted, typed, german) => {
     expect(answer(wanted, typed)).toMatchObject({ verdict: "wrong", confusedWith: { german } });
   });

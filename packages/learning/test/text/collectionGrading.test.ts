@@ -1,6 +1,5 @@
 import { TERMS } from "@wortvisite/content/terms";
 import type { Term } from "@wortvisite/shared";
-import { distance } from "fastest-levenshtein";
 import { describe, expect, it } from "vitest";
 import { createAnswerGrader } from "../../src/text";
 
@@ -14,6 +13,29 @@ const withoutUmlautKeys = (text: string) =>
   text.toLowerCase().replace(/[äöüß]/g, (key) => DIGRAPHS[key]);
 const bareLetters = (text: string) =>
   withoutUmlautKeys(text).replace(/^(der|die|das) |[ .,-]/g, "");
+
+/** Swaps the wordings of two terms where they are equal once each loses a letter or two. */
+function pairLookAlikes(answers: { term: Term; text: string }[]) {
+  const byRemainder = new Map();
+  return answers.flatMap((answer) => {
+    const letters = bareLetters(answer.text);
+    const alike = new Set<typeof answer>();
+    for (let at = 0; at <= letters.length; at++) {
+      for (const lost of letters.length < 6 ? [1] : [1, 2]) {
+        const remainder = letters.slice(0, at) + letters.slice(at + lost);
+        const earlier = byRemainder.get(remainder) ?? [];
+        earlier.forEach((other) => alike.add(other));
+        byRemainder.set(remainder, [...earlier, answer]);
+      }
+    }
+    return [...alike]
+      .filter((other) => other.term !== answer.term)
+      .flatMap((other) => [
+        { term: answer.term, text: other.text },
+        { term: other.term, text: answer.text },
+      ]);
+  });
+}
 
 describe.each([
   { side: "meaning", question: "german", answersOf: meaningsOf },
@@ -51,23 +73,7 @@ describe.each([
   });
 
   it("refuses every unrelated wording that looks like one of the term's own", () => {
-    const spelled = answers
-      .map((answer) => ({ ...answer, letters: bareLetters(answer.text) }))
-      .sort((a, b) => a.letters.length - b.letters.length);
-    const lookAlikes = [];
-    spelled.forEach((one, nth) => {
-      const reach = one.letters.length < 5 ? 1 : 2;
-      for (
-        let next = nth + 1;
-        spelled[next]?.letters.length <= one.letters.length + reach;
-        next++
-      ) {
-        const other = spelled[next];
-        if (distance(one.letters, other.letters) > reach) continue;
-        lookAlikes.push({ term: one.term, text: other.text }, { term: other.term, text: one.text });
-      }
-    });
-
+    const lookAlikes = pairLookAlikes(answers);
     const accepted = lookAlikes.filter((one) => verdictOf(one) !== "wrong");
     expect(lookAlikes.length).toBeGreaterThan(1000);
     expect(accepted.filter(isUnrelated).map(describeAnswer)).toEqual([]);
