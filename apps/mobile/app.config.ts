@@ -6,8 +6,8 @@ const APP_ID = "app.wortvisite";
 
 /** The server's address, fixed at build time. Only a development server may use plain HTTP. */
 function readApiUrl(): string | undefined {
-  const address = process.env.WORTVISITE_API_URL;
-  if (!address) return undefined;
+  const address: unknown = process.env.WORTVISITE_API_URL;
+  if (typeof address !== "string" || address === "") return undefined;
   if (new URL(address).protocol !== "https:" && process.env.NODE_ENV !== "development") {
     throw new Error("WORTVISITE_API_URL must be an https:// address in a release");
   }

@@ -4,7 +4,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useTranslation } from "react-i18next";
 import { TopBar } from "../components/app/TopBar";
 import { ScoreHero } from "../components/quiz/ResultHero";
-import { RoundBreakdown } from "../components/test/RoundBreakdown";
+import { RoundBreakdown } from "../components/round/RoundBreakdown";
 import { Button, Notice, Screen } from "../components/ui";
 import { useStartLoop } from "../hooks/useStartLoop";
 import type { ScreenProps } from "../navigation/routes";

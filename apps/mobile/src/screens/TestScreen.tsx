@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { RecentRounds } from "../components/test/RecentRounds";
-import { RetrainList } from "../components/test/RetrainList";
-import { RoundSetup } from "../components/test/RoundSetup";
+import { RecentRounds } from "../components/round/RecentRounds";
+import { RetrainList } from "../components/round/RetrainList";
+import { RoundSetup } from "../components/round/RoundSetup";
 import { Heading, Screen, Section } from "../components/ui";
 import { useStored } from "../hooks/useStored";
 import { loadCollection } from "../stores/collection";

@@ -49,8 +49,7 @@ export function PinMark({ pin, dot, text, isActive }: Props) {
         strokeWidth={1.2}
       />
       <SvgText
-        x={pin.x}
-        y={pin.y + 4.5}
+        transform={`translate(${pin.x} ${pin.y + 4.5})`}
         textAnchor="middle"
         fontFamily={fontFamily}
         fontSize={fontSize}

@@ -91,7 +91,7 @@ export function HistoryChart({ days, selectedIndex, onSelect }: Props) {
   const backdrop = (height: number) => (
     <>
       <Rect
-        x={centerOf(selectedIndex) - slot / 2}
+        transform={`translate(${centerOf(selectedIndex) - slot / 2} 0)`}
         width={slot}
         height={height}
         rx={Math.min(8, slot / 2)}
@@ -148,8 +148,7 @@ export function HistoryChart({ days, selectedIndex, onSelect }: Props) {
               <Rect
                 key={from}
                 testID="day-bar"
-                x={x - barWidth / 2}
-                y={BARS_HEIGHT - height}
+                transform={`translate(${x - barWidth / 2} ${BARS_HEIGHT - height})`}
                 width={barWidth}
                 height={height}
                 rx={barWidth / 4}

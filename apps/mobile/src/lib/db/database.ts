@@ -21,6 +21,7 @@ export interface Database {
 export function createDatabase(runSql: RunSql): Database {
   const db = drizzle(
     async (statement, params: SqlValue[]) => ({ rows: await runSql(statement, params) }),
+    undefined,
     { casing: "snake_case" },
   );
   const inTurn = pLimit(1);
