@@ -20,6 +20,7 @@ import {
   newAddress,
   someCards,
   someLogs,
+  someSettings,
   stamp,
   times,
 } from "./support/records";
@@ -43,8 +44,8 @@ function launch(changes = {}) {
   return server;
 }
 
-async function startInstance() {
-  const server = launch();
+async function startInstance(changes = {}) {
+  const server = launch(changes);
   return { ...sandbox, ...server, url: await server.listening(), codeFor: mailbox.codeFor };
 }
 
@@ -115,6 +116,18 @@ describe("starting", () => {
     expect(await server.exited).toBe(1);
     expect(server.output()).toContain("EADDRINUSE");
   });
+});
+
+it("refuses a megabyte of malformed records within a small heap", async () => {
+  const server = await startInstance({ NODE_OPTIONS: "--max-old-space-size=96" });
+  const phone = await linkedClient(server);
+  const many = (item) => Array(340_000).fill(item);
+  for (const records of [
+    { cardStates: many({}) },
+    { settings: someSettings({ filterSpecialtyIds: many("") }) },
+  ]) {
+    expect(await phone.push(records)).toMatchObject(refusal(400, "invalid_request"));
+  }
 });
 
 describe("two instances", () => {

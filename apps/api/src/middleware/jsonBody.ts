@@ -1,16 +1,12 @@
-import { zValidator } from "@hono/zod-validator";
+import { validator } from "hono/validator";
 import { z } from "zod";
 import { ApiError } from "../lib/apiError";
 
-export function jsonBody<Schema extends z.ZodType>(schema: Schema) {
-  // Compiling speeds up only the synchronous parse, which is not the validator's default.
+export function jsonBody<Body extends object>(schema: z.ZodType<Body>) {
   const compiled = z.compile(schema);
-  return zValidator(
-    "json",
-    schema,
-    ({ success }) => {
-      if (!success) throw new ApiError("invalid_request");
-    },
-    { validationFunction: (_, body) => compiled.safeParse(body) },
-  );
+  return validator("json", (body) => {
+    // This stops at the first fault. A parse lists them all, and one megabyte can hold millions.
+    if (!compiled.validate(body)) throw new ApiError("invalid_request");
+    return compiled.parse(body);
+  });
 }
