@@ -1,8 +1,10 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 
-export type Database = NodePgDatabase;
+/** A connection, a pool or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type PooledDatabase = Database & { $client: pg.Pool };
 
 const NAMING = { casing: "snake_case" } as const;
@@ -27,7 +29,7 @@ export function openPool(url: string, onIdleError: (error: Error) => void): Pool
 /** For commands: one connection, for as long as the work takes. */
 export async function withConnection<T>(
   url: string,
-  work: (db: Database) => Promise<T>,
+  work: (db: NodePgDatabase) => Promise<T>,
 ): Promise<T> {
   const client = new pg.Client({
     connectionString: url,
