@@ -10,6 +10,9 @@ const SECONDS_A_RATING = 15;
 /** Added to the learner's own reviews, so that the first few do not decide the estimate. */
 const ASSUMED_REVIEWS: Tally = { reviews: 20, correct: 17 };
 
+/** A goal that only just suffices fails every second learner, so advice leaves days to spare. */
+const ADVISED_SHARE_OF_DAYS = 0.8;
+
 export interface PaceQuestion {
   standing: Standing;
   plan: StudyPlan;
@@ -29,7 +32,7 @@ export interface Forecast {
 
 export interface Pace {
   current: Forecast;
-  /** The lowest goal that sees them all, else the highest goal. Absent if the current one does. */
+  /** The lowest goal that safely sees them all, else the highest. Absent if the current one does. */
   raised?: Forecast;
 }
 
@@ -80,10 +83,11 @@ export function* estimatePace(question: PaceQuestion): Simulation<Pace> {
   const current = yield* forecast(question, question.plan.dailyGoal);
   if (seesAll(current)) return { current };
 
+  const early = { ...question, daysLeft: Math.round(question.daysLeft * ADVISED_SHARE_OF_DAYS) };
   let raised = yield* forecast(question, DAILY_GOAL.max);
   let tooLow = current.dailyGoal;
   while (seesAll(raised) && raised.dailyGoal - tooLow > 1) {
-    const between = yield* forecast(question, Math.floor((tooLow + raised.dailyGoal) / 2));
+    const between = yield* forecast(early, Math.floor((tooLow + raised.dailyGoal) / 2));
     if (seesAll(between)) raised = between;
     else tooLow = between.dailyGoal;
   }

@@ -15,8 +15,10 @@ export interface PinQuestion {
 }
 
 function overlap({ label: a }: NamedLabel, { label: b }: NamedLabel): boolean {
-  return a.id === b.id || a.partOf.includes(b.id) || b.partOf.includes(a.id);
+  return a.partOf.includes(b.id) || b.partOf.includes(a.id);
 }
+
+const readAlike = (a: NamedLabel, b: NamedLabel) => a.name === b.name;
 
 export function buildPinQuiz(
   labels: readonly AnatomyLabel[],
@@ -29,8 +31,11 @@ export function buildPinQuiz(
   });
   return shuffled(named, random)
     .slice(0, ROUND_LENGTH)
-    .map((answer) => ({
-      answer,
-      options: pickOptions(answer, shuffled(named, random), overlap, random),
-    }));
+    .map((answer) => {
+      const elsewhere = named.filter((other) => !overlap(answer, other));
+      return {
+        answer,
+        options: pickOptions(answer, shuffled(elsewhere, random), readAlike, random),
+      };
+    });
 }
