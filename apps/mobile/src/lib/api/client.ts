@@ -1,5 +1,4 @@
 import {
-  API_ERROR_STATUS,
   API_TIMEOUT_MS,
   challengeReplySchema,
   errorReplySchema,
@@ -20,16 +19,29 @@ import {
   type AxiosResponse,
 } from "axios";
 import type { ZodType } from "zod";
-import { ApiError } from "./ApiError";
+import { ApiError, type ApiFailure } from "./ApiError";
 
 export type Api = ReturnType<typeof createApi>;
 
 type Call = AxiosRequestConfig & { token?: string | null };
 
+/** What a proxy in front of the server means, since it sends a status without our code. */
+const FAILURE_BY_STATUS: Partial<Record<number, ApiFailure>> = {
+  401: "unauthorized",
+  413: "too_large",
+  429: "rate_limited",
+  500: "internal",
+  502: "unavailable",
+  503: "unavailable",
+  504: "timeout",
+};
+
 function toApiError({ code, response }: AxiosError): ApiError {
   if (!response) return new ApiError(code === AxiosError.ETIMEDOUT ? "timeout" : "unreachable");
-  if (response.status === API_ERROR_STATUS.unauthorized) return new ApiError("unauthorized");
-  const failure = errorReplySchema.safeParse(response.data).data?.error ?? "bad_reply";
+  const failure =
+    errorReplySchema.safeParse(response.data).data?.error ??
+    FAILURE_BY_STATUS[response.status] ??
+    "bad_reply";
   return new ApiError(failure, Number(response.headers["retry-after"]) || undefined);
 }
 

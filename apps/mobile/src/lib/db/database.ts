@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
 import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
 import pLimit from "p-limit";
@@ -25,8 +26,22 @@ export function createDatabase(runSql: RunSql): Database {
     { casing: "snake_case" },
   );
   const inTurn = pLimit(1);
+
+  const inTransaction: Turn = async (work) => {
+    try {
+      await db.run(sql`begin`);
+      const result = await work(db);
+      await db.run(sql`commit`);
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has rolled back already, and its complaint would hide the cause.
+      await Promise.allSettled([db.run(sql`rollback`)]);
+      throw error;
+    }
+  };
+
   return {
     read: (work) => inTurn(() => work(db)),
-    write: (work) => inTurn(() => db.transaction(async (transaction) => work(transaction))),
+    write: (work) => inTurn(() => inTransaction(work)),
   };
 }

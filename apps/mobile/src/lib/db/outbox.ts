@@ -19,14 +19,14 @@ const { sent, ...logColumns } = getTableColumns(reviewLogs);
 const isUnsentCard = sql`${cardStates.serverStamp} is not ${cardStates.updatedAt}`;
 
 /** One push's worth of what the server lacks, without what can still be taken back. */
-export async function readUnsent(db: Queries, skippedTermIds: string[]): Promise<Records> {
+export async function readUnsent(db: Queries, skippedIds: string[]): Promise<Records> {
   const cards = await db
     .select(cardColumns)
     .from(cardStates)
     .where(
       and(
         isUnsentCard,
-        not(isAmong(cardStates.termId, skippedTermIds)),
+        not(isAmong(cardStates.termId, skippedIds)),
         notInArray(
           cardStates.termId,
           db.select({ id: undoableRating.termId }).from(undoableRating),
@@ -40,6 +40,7 @@ export async function readUnsent(db: Queries, skippedTermIds: string[]): Promise
     .where(
       and(
         not(sent),
+        not(isAmong(reviewLogs.id, skippedIds)),
         notInArray(reviewLogs.id, db.select({ id: undoableRating.logId }).from(undoableRating)),
         notInArray(reviewLogs.id, db.select({ id: disputableAnswer.logId }).from(disputableAnswer)),
       ),
@@ -78,9 +79,18 @@ export async function restampUnsentCards(
     .select()
     .from(cardStates)
     .where(and(isUnsentCard, gt(cardStates.updatedAt, limit)));
+  if (cards.length === 0) return;
   await replaceRows(
     db,
     cardStates,
     cards.map((card) => ({ ...card, updatedAt: restamp(card.updatedAt, card.serverStamp) })),
   );
+
+  // An undo must not bring a stamp of the wrong clock back.
+  const before = (await db.select().from(undoableRating))[0]?.cardBefore;
+  const rated = cards.find(({ termId }) => termId === before?.termId);
+  if (before && rated && before.updatedAt > limit) {
+    const updatedAt = restamp(before.updatedAt, rated.serverStamp);
+    await db.update(undoableRating).set({ cardBefore: { ...before, updatedAt } });
+  }
 }

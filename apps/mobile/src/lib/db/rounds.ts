@@ -31,9 +31,9 @@ export async function storeAnswer(
   await db
     .insert(reviewLogs)
     .values({ id: logId, termId, mode: "test", rating: null, correct, at });
-  if (!correct) {
-    await db.insert(retrainList).values({ termId, missedAt: at }).onConflictDoNothing();
-    if (round.kind === "written") await replaceRows(db, disputableAnswer, [{ id: 1, logId }]);
+  if (!correct) await db.insert(retrainList).values({ termId, missedAt: at }).onConflictDoNothing();
+  if (round.kind === "written") {
+    await (correct ? settleAnswer(db) : replaceRows(db, disputableAnswer, [{ id: 1, logId }]));
   }
   return saveRound(db, round, [...round.answers, answer]);
 }
@@ -62,7 +62,7 @@ export function readRecentRounds(db: Queries, count: number): Promise<TestRound[
   return db.select().from(testRounds).orderBy(desc(testRounds.startedAt)).limit(count);
 }
 
-/** The latest miss comes first. */
+/** The latest addition comes first. */
 export async function readRetrainList(db: Queries): Promise<StoredTerm[]> {
   const rows = await db
     .select({ record: terms.record })

@@ -4,12 +4,17 @@ import type { Queries } from "../db/database";
 import { restampUnsentCards } from "../db/outbox";
 import type { SyncContext } from "./context";
 
-/** Below this, a change of the offset is only the network's delay. */
-const CLOCK_NOISE_MS = 2000;
-
+/** The server read its clock at some moment between the two readings of the device's. */
 export interface ClockReading {
+  askedAt: Date;
   serverTime: Instant;
-  deviceTime: Date;
+  answeredAt: Date;
+}
+
+/** Moves the offset no further than the reading proves, so a late reply is no wrong clock. */
+function revisedOffset(known: number, { askedAt, serverTime, answeredAt }: ClockReading): number {
+  const offsetAt = (deviceTime: Date) => Date.parse(serverTime) - deviceTime.getTime();
+  return Math.max(offsetAt(answeredAt), Math.min(known, offsetAt(askedAt)));
 }
 
 /**
@@ -20,10 +25,10 @@ export async function adoptServerClock(
   db: Queries,
   settings: SyncContext["settings"],
   account: Account,
-  { serverTime, deviceTime }: ClockReading,
+  reading: ClockReading,
 ): Promise<void> {
-  const serverNow = Date.parse(serverTime);
-  const clockOffsetMs = serverNow - deviceTime.getTime();
+  const clockOffsetMs = revisedOffset(account.clockOffsetMs, reading);
+  const serverNow = reading.answeredAt.getTime() + clockOffsetMs;
   const correction = clockOffsetMs - account.clockOffsetMs;
   const limit = latestAcceptedStamp(serverNow);
   const restamp = (stamp: Instant, serverStamp: Instant | null) =>
@@ -35,5 +40,5 @@ export async function adoptServerClock(
       ? { ...current, updatedAt: restamp(current.updatedAt, account.settingsServerStamp) }
       : current,
   );
-  if (Math.abs(correction) > CLOCK_NOISE_MS) await updateAccount(db, { clockOffsetMs });
+  if (correction !== 0) await updateAccount(db, { clockOffsetMs });
 }

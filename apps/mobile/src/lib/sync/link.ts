@@ -26,9 +26,14 @@ export async function startOver(db: Queries): Promise<void> {
   await markEverythingUnsent(db);
 }
 
-export async function endLink({ database, tokenVault }: SyncContext): Promise<void> {
-  await database.write((db) => updateAccount(db, NO_LINK));
-  await tokenVault.clear();
+/** With `only`, a link made since then is left alone. */
+export async function endLink({ database, tokenVault }: SyncContext, only?: Link): Promise<void> {
+  const hasEnded = await database.write(async (db) => {
+    if (only && only.id !== (await readAccount(db)).linkId) return false;
+    await updateAccount(db, NO_LINK);
+    return true;
+  });
+  if (hasEnded) await tokenVault.clear();
 }
 
 export async function beginLink(
@@ -70,7 +75,7 @@ export async function usingLink(
     await calls();
   } catch (error) {
     await context.database.read((db) => readAccountOf(db, link));
-    if (failedWith(error, "unauthorized")) await endLink(context);
+    if (failedWith(error, "unauthorized")) await endLink(context, link);
     throw error;
   }
 }
@@ -79,6 +84,10 @@ export async function usingLink(
 export async function deleteCloudData(context: SyncContext): Promise<void> {
   const link = await readLink(context);
   if (!link) throw new ApiError("unauthorized");
-  await usingLink(context, link, () => context.api.deleteAccount(link.token));
-  await endLink(context);
+  try {
+    await usingLink(context, link, () => context.api.deleteAccount(link.token));
+  } catch (error) {
+    throw error instanceof LinkEndedError ? new ApiError("unauthorized") : error;
+  }
+  await endLink(context, link);
 }

@@ -32,23 +32,28 @@ export async function pullChanges(
   onProgress: (progress: PullProgress) => void,
 ): Promise<void> {
   const fetchPage = async (since: string | null): Promise<Page> => ({
+    askedAt: context.now(),
     ...(await context.api.pull(link.token, since)),
-    deviceTime: context.now(),
+    answeredAt: context.now(),
   });
+
+  let stored = 0;
+  const store = async (page: Page) => {
+    await storePage(context, link, page);
+    stored += page.cardStates.length + page.reviewLogs.length;
+    onProgress({ stored, remaining: page.remaining });
+  };
 
   const { cursor } = await context.database.read((db) => readAccountOf(db, link));
   let page: Page | null = await fetchPage(cursor);
-  let stored = 0;
   while (page) {
     // The next page travels while this one is stored.
-    const storing = storePage(context, link, page);
+    const storing = store(page);
     const next: Promise<Page | null> = page.hasMore
       ? fetchPage(page.cursor)
       : Promise.resolve(null);
     await Promise.allSettled([storing, next]);
     await storing;
-    stored += page.cardStates.length + page.reviewLogs.length;
-    onProgress({ stored, remaining: page.remaining });
     page = await next;
   }
 }

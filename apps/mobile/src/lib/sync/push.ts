@@ -16,6 +16,7 @@ function readBatch(context: SyncContext, link: Link, refusedIds: string[]): Prom
 /** Sends what the server lacks, and notes the time. What it refuses waits for the next sync. */
 export async function pushChanges(context: SyncContext, link: Link): Promise<void> {
   const refusedIds: string[] = [];
+  const isAccepted = (id: string) => !refusedIds.includes(id);
   for (let isLast = false; !isLast;) {
     const batch = await readBatch(context, link, refusedIds);
     const size = batch.cardStates.length + batch.reviewLogs.length;
@@ -25,11 +26,12 @@ export async function pushChanges(context: SyncContext, link: Link): Promise<voi
     }
 
     isLast = size < SYNC_PAGE_RECORDS;
-    const cardStates = batch.cardStates.filter(({ termId }) => !refusedIds.includes(termId));
-    const settings = refusedIds.includes(SETTINGS_RECORD_ID) ? undefined : batch.settings;
+    const cardStates = batch.cardStates.filter(({ termId }) => isAccepted(termId));
+    const reviewLogs = batch.reviewLogs.filter(({ id }) => isAccepted(id));
+    const settings = isAccepted(SETTINGS_RECORD_ID) ? batch.settings : undefined;
     await context.database.write(async (db) => {
       await readAccountOf(db, link);
-      await markSent(db, { ...batch, cardStates });
+      await markSent(db, { cardStates, reviewLogs });
       if (settings) await updateAccount(db, { settingsServerStamp: settings.updatedAt });
       if (isLast) await updateAccount(db, { lastSyncAt: context.now().toISOString() });
     });

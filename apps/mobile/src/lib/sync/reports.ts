@@ -1,8 +1,11 @@
 import type { ErrorReport } from "@wortvisite/shared";
-import { failedWith } from "../api/ApiError";
+import { failedWith, type ApiFailure } from "../api/ApiError";
 import { markReportSent, readUnsentReports } from "../db/reports";
 import type { SyncContext } from "./context";
 import { LinkEndedError, readLink, usingLink } from "./link";
+
+/** Failures that one report may have caused. After any other, the next would fare no better. */
+const REFUSALS: ApiFailure[] = ["invalid_request", "too_large", "internal", "bad_reply"];
 
 async function deliver(context: SyncContext, report: ErrorReport): Promise<void> {
   const link = await readLink(context);
@@ -25,7 +28,7 @@ export async function sendQueuedReports(context: SyncContext): Promise<void> {
       await deliver(context, report);
       await context.database.write((db) => markReportSent(db, report.id));
     } catch (error) {
-      if (!failedWith(error, "invalid_request", "too_large")) throw error;
+      if (!failedWith(error, ...REFUSALS)) throw error;
       refusals.push(error);
     }
   }
