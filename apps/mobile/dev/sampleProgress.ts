@@ -9,8 +9,10 @@ export interface SampleSize {
 }
 
 const MISS_RATE = 0.15;
+/** Makes some days busier than others. Below 1, the reviews stay in order. */
+const UNEVENNESS = 0.5;
 
-/** Made-up reviews, evenly spread over the days up to this time yesterday, and the cards they leave. */
+/** Made-up reviews over the days up to this time yesterday, and the cards they leave. */
 export function sampleProgress(
   termIds: string[],
   size: SampleSize,
@@ -22,7 +24,8 @@ export function sampleProgress(
   for (let index = 0; index < size.logs; index += 1) {
     const termId = termIds[index % size.cards];
     if (termId === undefined) throw new RangeError(`There are only ${termIds.length} terms`);
-    const daysAgo = 1 + size.days * (1 - index / size.logs);
+    const evenDaysAgo = size.days * (1 - index / size.logs);
+    const daysAgo = 1 + evenDaysAgo + UNEVENNESS * Math.sin(evenDaysAgo);
     const time = new Date(now.getTime() - daysAgo * millisecondsInDay);
     const at = time.toISOString();
     const rating = random() < MISS_RATE ? "again" : "good";
