@@ -1,8 +1,6 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { UI_LANGUAGES } from "@wortvisite/shared";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { Wordmark } from "../components/app/Wordmark";
 import { GoalPicker, useGoalDraft } from "../components/settings/GoalPicker";
 import { ReminderSettings } from "../components/settings/ReminderSettings";
@@ -18,32 +16,29 @@ import {
   Stack,
   Text,
 } from "../components/ui";
+import { useAndroidBack } from "../hooks/useAndroidBack";
 import { useChosenLanguage } from "../hooks/useChosenLanguage";
 import { LANGUAGE_NAMES } from "../i18n";
 import type { ScreenProps } from "../navigation/routes";
 import { moveOnboardingTo, ONBOARDING_STEPS, useOnboarding } from "../stores/onboarding";
 import { changeSettings, useSettings } from "../stores/settings";
 
+/** On a shorter screen the welcome would push the languages out of view. */
+const ROOM_FOR_WELCOME = 720;
+
 export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">) {
   useChosenLanguage();
   const { t } = useTranslation();
   const { place } = useOnboarding();
   const { uiLanguage } = useSettings();
+  const { height } = useWindowDimensions();
   const goalDraft = useGoalDraft();
   const index = ONBOARDING_STEPS.findIndex((step) => step === place);
   const previous = ONBOARDING_STEPS[index - 1];
   const advance = () => moveOnboardingTo(ONBOARDING_STEPS[index + 1] ?? "done");
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android" || !previous) return;
-      const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-        moveOnboardingTo(previous);
-        return true;
-      });
-      return () => listener.remove();
-    }, [previous]),
-  );
+  const goBack = previous && (() => moveOnboardingTo(previous));
+  useAndroidBack(goBack);
 
   if (place === "done") return null;
 
@@ -55,12 +50,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">) {
         disabled={place === "goal" && goalDraft.goal === undefined}
         onPress={place === "goal" ? goalDraft.saveThen(advance) : advance}
       />
-      {previous ? (
-        <Button
-          variant="text"
-          label={t("common.back")}
-          onPress={() => moveOnboardingTo(previous)}
-        />
+      {goBack ? (
+        <Button variant="text" label={t("common.back")} onPress={goBack} />
       ) : (
         <Button
           variant="text"
@@ -81,7 +72,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">) {
           </Stack>
         ))}
       </Row>
-      {place === "language" && (
+      {place === "language" && height >= ROOM_FOR_WELCOME && (
         <Hero>
           <Text variant="displaySmall" tone="glass">
             {t("onboarding.promise")}

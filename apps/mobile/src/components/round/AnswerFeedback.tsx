@@ -20,7 +20,7 @@ interface Props {
 
 function GradeNotes({ grade, answer }: { grade: AnswerGrade; answer: TestAnswer }) {
   const { t } = useTranslation();
-  const { verdict, expected, wrongArticle, confusedWith } = grade;
+  const { verdict, expected, article, wrongArticle, confusedWith } = grade;
   return (
     <>
       {answer.chosen !== "" && (
@@ -33,7 +33,7 @@ function GradeNotes({ grade, answer }: { grade: AnswerGrade; answer: TestAnswer 
       )}
       {wrongArticle && (
         <Text variant="label" tone="warning">
-          {t("written.wrongArticle")}
+          {t("written.wrongArticle", { text: withArticle({ german: expected, article }) })}
         </Text>
       )}
       {confusedWith && !answer.correct && (
