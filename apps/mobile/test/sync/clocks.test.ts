@@ -40,6 +40,7 @@ describe("a clock one year ahead", () => {
     await wrong.undo();
     cloud.time += MINUTE;
     const later = await right.study("ileus", "easy");
+    cloud.time += MINUTE;
     await syncInTurn(right, wrong, right);
     expect([await wrong.cardOf("ileus"), await right.cardOf("ileus")]).toEqual([later, later]);
   });
