@@ -1,8 +1,7 @@
 import { CONTENT_VERSION, SPECIALTIES } from "@wortvisite/content";
-import { EPOCH } from "@wortvisite/shared";
 import { loadAsync as loadFonts } from "expo-font";
 import { create } from "zustand";
-import { readAccount, updateAccount } from "../lib/db/account";
+import { updateAccount } from "../lib/db/account";
 import { installContent, type BundledContent } from "../lib/db/content";
 import { migrate } from "../lib/db/migrate";
 import { settleRating } from "../lib/db/ratings";
@@ -14,7 +13,7 @@ import { applyLanguage } from "./language";
 import { loadOnboarding } from "./onboarding";
 import { loadCards, loadTermOutlines } from "./progress";
 import { database } from "./services";
-import { loadSettings, useSettings } from "./settings";
+import { loadSettings } from "./settings";
 import { syncContext } from "./syncContext";
 import { toastOnFailure } from "./toast";
 
@@ -38,16 +37,17 @@ const BUNDLED_CONTENT: BundledContent = {
   loadTerms: async () => (await import("@wortvisite/content/terms")).TERMS,
 };
 
-async function prepareInterface(): Promise<void> {
-  const settings = [loadSettings(), loadOnboarding()];
+async function prepareInterface(): Promise<{ hasSettings: boolean }> {
+  const settings = [loadSettings(), loadOnboarding()] as const;
   const fonts = loadFonts(FONTS);
   toastOnFailure(Promise.all(settings), "errors.settingsUnreadable");
   toastOnFailure(fonts, "errors.load");
-  await Promise.allSettled(settings);
+  const [loaded] = await Promise.allSettled(settings);
   const language = applyLanguage();
   toastOnFailure(language);
   await Promise.allSettled([fonts, language]);
   useLaunch.setState({ canDraw: true });
+  return { hasSettings: loaded.status === "fulfilled" && loaded.value };
 }
 
 async function openStorage(): Promise<void> {
@@ -62,16 +62,13 @@ async function openStorage(): Promise<void> {
   }
 }
 
-async function prepareSync(): Promise<void> {
+async function prepareSync(hasSettings: boolean): Promise<void> {
   await dropBrokenLink(syncContext());
   await database.write(async (db) => {
     await settleRating(db);
     await settleAnswer(db);
-    // Settings older than the server's copy were lost on this device; a full pull brings them back.
-    const { settingsServerStamp } = await readAccount(db);
-    if (useSettings.getState().updatedAt < (settingsServerStamp ?? EPOCH)) {
-      await updateAccount(db, { cursor: null, settingsServerStamp: null });
-    }
+    // If this device has lost its settings, a pull from the start brings back the server's.
+    if (!hasSettings) await updateAccount(db, { cursor: null, settingsServerStamp: null });
   });
   await refreshAccount();
   useLaunch.setState({ canSync: true });
@@ -80,8 +77,10 @@ async function prepareSync(): Promise<void> {
 /** Safe to run again after a failure. Nothing here ever deletes what is stored. */
 export function launch(): void {
   useLaunch.setState({ storage: "opening", canSync: false });
-  const launched = Promise.all([openStorage(), prepareInterface()]).then(async () => {
-    if (useLaunch.getState().storage === "open") await prepareSync();
-  });
+  const launched = Promise.all([openStorage(), prepareInterface()]).then(
+    async ([, { hasSettings }]) => {
+      if (useLaunch.getState().storage === "open") await prepareSync(hasSettings);
+    },
+  );
   toastOnFailure(launched);
 }

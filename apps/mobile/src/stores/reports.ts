@@ -4,10 +4,10 @@ import { create } from "zustand";
 import type { TextKey } from "../i18n";
 import { queueReport, readUnsentReports } from "../lib/db/reports";
 import { sendQueuedReports } from "../lib/sync/reports";
-import { refreshAccount } from "./account";
+import { refreshAccount, useAccount } from "./account";
 import { database, services } from "./services";
 import { syncContext } from "./syncContext";
-import { explainFailure, toastOnFailure } from "./toast";
+import { explainFailure, showToast, toastOnFailure } from "./toast";
 
 /** What the last attempt left in the queue, and why. */
 export const useReports = create<{ unsent: number; failure: TextKey | null }>(() => ({
@@ -25,7 +25,10 @@ export function sendReports(): Promise<void> {
     const failure = await sendQueuedReports(syncContext()).then(() => null, explainFailure);
     useReports.setState({ unsent: await countUnsent(), failure });
     // A 401 on the way has ended the link.
+    const isLinked = () => useAccount.getState().linkId !== null;
+    const wasLinked = isLinked();
     await refreshAccount();
+    if (wasLinked && !isLinked()) showToast("errors.api.unauthorized", "danger");
   });
 }
 

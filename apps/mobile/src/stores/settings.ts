@@ -11,12 +11,13 @@ export const useSettings = create<Settings>(() => initialSettings("en"));
 
 let lastWrite: Promise<unknown> = Promise.resolve();
 
-/** If it throws, the defaults are in force. */
-export async function loadSettings(): Promise<void> {
+/** Tells whether any were stored. If not, or if it throws, the defaults are in force. */
+export async function loadSettings(): Promise<boolean> {
   const deviceLanguage = pickLanguage(getLocales().map(({ languageCode }) => languageCode));
   useSettings.setState(initialSettings(deviceLanguage));
   const stored = await readSettings();
   if (stored) useSettings.setState(stored);
+  return stored !== null;
 }
 
 /** Shows the revised settings at once, and takes them back if they cannot be stored. */
@@ -41,9 +42,10 @@ export async function settingsWritten(): Promise<void> {
 
 export function changeSettings(change: Partial<Settings>): void {
   const stamped = (current: Settings): Settings => {
+    const { linkId, clockOffsetMs } = useAccount.getState();
     // Values from onboarding keep the epoch, so that a reinstall never overwrites the backup.
-    const isOnboarding = useOnboarding.getState().place !== "done" && current.updatedAt === EPOCH;
-    const serverNow = Date.now() + useAccount.getState().clockOffsetMs;
+    const isOnboarding = useOnboarding.getState().place !== "done" && linkId === null;
+    const serverNow = Date.now() + clockOffsetMs;
     return {
       ...current,
       ...change,
