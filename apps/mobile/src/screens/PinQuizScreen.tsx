@@ -7,7 +7,7 @@ import { QuestionFrame } from "../components/quiz/QuestionFrame";
 import { ScoreHero } from "../components/quiz/ResultHero";
 import { SpeakButton } from "../components/term/SpeakButton";
 import { Translations } from "../components/term/Translations";
-import { Button, Card, Screen, Section, Text } from "../components/ui";
+import { Button, Card, Row, Screen, Section, Stack, Text } from "../components/ui";
 import { useFormats } from "../hooks/useFormats";
 import { usePinQuiz } from "../hooks/usePinQuiz";
 import { germanNameOf, plateOf } from "../lib/plates";
@@ -17,9 +17,14 @@ import type { AnatomyLabel } from "@wortvisite/shared";
 function LabelNames({ label }: { label: AnatomyLabel }) {
   return (
     <>
-      <Text variant="title" language="de">
-        {germanNameOf(label)}
-      </Text>
+      <Row>
+        <Stack fill>
+          <Text variant="title" language="de">
+            {germanNameOf(label)}
+          </Text>
+        </Stack>
+        <SpeakButton text={germanNameOf(label)} />
+      </Row>
       <Translations of={label} />
     </>
   );
@@ -61,10 +66,7 @@ export function PinQuizScreen({ route, navigation }: ScreenProps<"PinQuiz">) {
 
   const { label, name } = question.answer;
   const feedback = chosen !== undefined && (
-    <Feedback
-      verdict={chosen === name ? "right" : "wrong"}
-      actions={<SpeakButton text={germanNameOf(label)} />}
-    >
+    <Feedback verdict={chosen === name ? "right" : "wrong"}>
       <LabelNames label={label} />
     </Feedback>
   );

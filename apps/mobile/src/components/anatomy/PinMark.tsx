@@ -29,7 +29,7 @@ export function PinMark({ pin, dot, text, isActive }: Props) {
         {...leader}
         stroke={surfaces.card}
         strokeWidth={isActive ? 4.5 : 2}
-        strokeOpacity={isActive ? 0.9 : 0.45}
+        strokeOpacity={isActive ? 0.9 : 0.6}
       />
       <Line {...leader} stroke={color} strokeWidth={isActive ? 2.5 : 0.8} />
       <Circle

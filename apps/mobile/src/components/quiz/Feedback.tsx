@@ -14,7 +14,7 @@ const LOOKS = {
 
 interface Props {
   verdict: keyof typeof LOOKS;
-  actions: ReactNode;
+  actions?: ReactNode;
 }
 
 export function Feedback({ verdict, actions, children }: PropsWithChildren<Props>) {

@@ -22,7 +22,7 @@ export function Hero({ children }: PropsWithChildren) {
         <Svg width="100%" height="100%">
           <Defs>
             <RadialGradient id={glowId}>
-              <Stop offset={0} stopColor={HERO.glow} stopOpacity={0.32} />
+              <Stop offset={0} stopColor={HERO.glow} stopOpacity={HERO.glowOpacity} />
               <Stop offset={1} stopColor={HERO.glow} stopOpacity={0} />
             </RadialGradient>
           </Defs>
