@@ -1,24 +1,42 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { i18n } from "../i18n";
 import { parseClockTime } from "../lib/calendar";
 import type { Permission, Reminder } from "./services";
 
 const REMINDER_ID = "daily-reminder";
 
-/** Does nothing on iOS. */
+let hasAskedSinceLaunch = false;
+
 async function ensureAndroidChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(REMINDER_ID, {
     name: i18n.t("reminder.title"),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
 
-function toPermission({
-  granted,
-  status,
-}: Notifications.NotificationPermissionsStatus): Permission {
-  if (status === Notifications.PermissionStatus.UNDETERMINED) return "undetermined";
-  return granted && status === Notifications.PermissionStatus.GRANTED ? "granted" : "denied";
+/** On Android a channel can be turned off while the app keeps its permission. */
+async function isAndroidChannelOff(): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  const channel = await Notifications.getNotificationChannelAsync(REMINDER_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function readPermission(): Promise<Permission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // The status cannot tell: Android 13 says "denied" before it has ever asked.
+  if (!granted && canAskAgain && !hasAskedSinceLaunch) return "undetermined";
+  const isAllowed = status === Notifications.PermissionStatus.GRANTED;
+  return isAllowed && !(await isAndroidChannelOff()) ? "granted" : "denied";
+}
+
+/** The system shows no prompt where it already has a final answer. */
+async function askForPermission(): Promise<void> {
+  // Android 13 shows no prompt until a channel exists.
+  await ensureAndroidChannel();
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  hasAskedSinceLaunch = true;
 }
 
 export const expoReminder: Reminder = {
@@ -44,10 +62,7 @@ export const expoReminder: Reminder = {
   cancel: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
 
   async permission({ ask } = { ask: true }) {
-    const current = await Notifications.getPermissionsAsync();
-    if (!ask || current.granted || !current.canAskAgain) return toPermission(current);
-    // Android 13 shows no prompt until a channel exists.
-    await ensureAndroidChannel();
-    return toPermission(await Notifications.requestPermissionsAsync());
+    if (ask) await askForPermission();
+    return readPermission();
   },
 };

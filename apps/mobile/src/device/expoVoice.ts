@@ -1,9 +1,15 @@
 import * as Speech from "expo-speech";
 import type { GermanVoice } from "./services";
 
-/** Germany's accent first, and no Android voice that needs the network if another will do. */
-function preference({ language, identifier }: Speech.Voice): number {
-  return Number(/^de[-_]DE/i.test(language)) + 2 * Number(!identifier.includes("network"));
+/** Android's network voices fail offline, and iOS's Eloquence voices sound like a robot. */
+const LAST_RESORT = /network|eloquence/;
+
+function preference({ language, identifier, quality }: Speech.Voice): number {
+  return (
+    4 * Number(!LAST_RESORT.test(identifier)) +
+    2 * Number(/^de[-_]DE/i.test(language)) +
+    Number(quality === Speech.VoiceQuality.Enhanced)
+  );
 }
 
 export const expoVoice: GermanVoice = {

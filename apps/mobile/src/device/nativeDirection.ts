@@ -2,6 +2,8 @@ import { reloadAppAsync } from "expo";
 import { I18nManager } from "react-native";
 import type { LayoutDirection } from "./services";
 
+const TEARDOWN_MS = 2000;
+
 export const nativeDirection: LayoutDirection = {
   isRtl: () => I18nManager.isRTL,
   setRtl(isRtl) {
@@ -9,5 +11,9 @@ export const nativeDirection: LayoutDirection = {
     I18nManager.allowRTL(isRtl);
     I18nManager.forceRTL(isRtl);
   },
-  reload: () => reloadAppAsync("The layout direction changed"),
+  async reload() {
+    await reloadAppAsync("The layout direction changed");
+    // That only starts the reload. Whoever waits for it must not begin new work meanwhile.
+    await new Promise((resume) => setTimeout(resume, TEARDOWN_MS));
+  },
 };

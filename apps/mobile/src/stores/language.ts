@@ -1,8 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import pLimit from "p-limit";
-
 import { i18n, isRtlLanguage } from "../i18n";
-import { services } from "./services";
+import { database, services } from "./services";
 import { settingsWritten, useSettings } from "./settings";
 
 /** The direction that the last reload was meant to bring, until it has come. */
@@ -21,9 +20,12 @@ async function applyDirection(): Promise<void> {
   if (direction.isRtl() === isRtl) {
     if (reloadedFor !== null) await AsyncStorage.removeItem(RELOADED_FOR_KEY);
   } else if (reloadedFor !== wanted) {
-    // Some hosts keep their direction through a reload, so there is only ever one attempt.
-    await AsyncStorage.setItem(RELOADED_FOR_KEY, wanted);
-    await direction.reload();
+    // A reload frees SQLite's statements even while they run, so it takes a turn of its own.
+    await database.read(async () => {
+      // Some hosts keep their direction through a reload, so there is only ever one attempt.
+      await AsyncStorage.setItem(RELOADED_FOR_KEY, wanted);
+      await direction.reload();
+    });
   }
 }
 

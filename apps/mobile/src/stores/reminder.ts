@@ -26,12 +26,23 @@ function settle(work: () => Promise<ReminderStatus>): void {
   toastOnFailure(settled, "reminder.failed");
 }
 
+async function scheduleChosenTime(): Promise<void> {
+  const { reminder } = services();
+  try {
+    await reminder.schedule(useSettings.getState().reminderTime);
+  } catch (error) {
+    // The toggle goes off, so the time before must not go on ringing.
+    await reminder.cancel();
+    throw error;
+  }
+}
+
 export function turnReminderOn(): void {
   settle(async () => {
     const { reminder } = services();
     const permission = await reminder.permission();
     if (permission !== "granted") return permission === "denied" ? "denied" : "off";
-    await reminder.schedule(useSettings.getState().reminderTime);
+    await scheduleChosenTime();
     changeSettings({ reminderEnabled: true });
     return "on";
   });
@@ -41,16 +52,15 @@ export function turnReminderOn(): void {
 export function reconcileReminder(): void {
   settle(async () => {
     const { reminder } = services();
-    const { reminderEnabled, reminderTime } = useSettings.getState();
     const known = await reminder.permission({ ask: false });
-    if (!reminderEnabled) {
+    if (!useSettings.getState().reminderEnabled) {
       await reminder.cancel();
       return known === "denied" && useReminder.getState().status === "denied" ? "denied" : "off";
     }
     // A restored wish can reach a device that was never asked.
     const permission = known === "undetermined" ? await reminder.permission() : known;
     if (permission !== "granted") return "denied";
-    await reminder.schedule(reminderTime);
+    await scheduleChosenTime();
     return "on";
   });
 }

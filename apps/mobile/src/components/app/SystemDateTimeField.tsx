@@ -3,8 +3,11 @@ import { Platform } from "react-native";
 import type { DateTimeFieldProps } from "../../device/services";
 import { useFormats } from "../../hooks/useFormats";
 import { toClockTime } from "../../lib/calendar";
+import { explainFailure, showToast } from "../../stores/toast";
 import { useTheme } from "../../theme/theme";
 import { Button } from "../ui";
+
+const onError = (error: Error) => showToast(explainFailure(error, "errors.load"), "danger");
 
 /** iOS has a field that opens its own picker. Android has only the dialog, so a button opens it. */
 export function SystemDateTimeField({
@@ -43,7 +46,7 @@ export function SystemDateTimeField({
       variant="soft"
       label={shown}
       aria-label={`${label}: ${shown}`}
-      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true, onError })}
     />
   );
 }
