@@ -7,7 +7,7 @@ import { medianSection } from "./medianSection";
 export const plate: Plate = {
   order: 11,
   name: {
-    de: "Weibliche Geschlechtsorgane",
+    de: "Weibliches Genitale",
     en: "Female reproductive organs",
     ar: "الأعضاء التناسلية الأنثوية",
   },

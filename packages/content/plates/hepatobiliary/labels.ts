@@ -122,7 +122,7 @@ export const labels: Plate["labels"] = {
   },
   majorPapilla: {
     article: "die",
-    de: "Mündung des Gallengangs in den Darm",
+    de: "Vater-Papille",
     en: "major duodenal papilla",
     la: "Papilla duodeni major",
     ar: "حليمة الاثني عشر الكبيرة",

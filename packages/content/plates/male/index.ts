@@ -8,7 +8,7 @@ import { openedTestis } from "./testis";
 export const plate: Plate = {
   order: 12,
   name: {
-    de: "Männliche Geschlechtsorgane",
+    de: "Männliches Genitale",
     en: "Male reproductive organs",
     ar: "الأعضاء التناسلية الذكرية",
   },
