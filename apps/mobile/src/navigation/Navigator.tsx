@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Platform } from "react-native";
 import { useBackgroundWork } from "../hooks/useBackgroundWork";
 import { DictionaryScreen } from "../screens/DictionaryScreen";
 import { FilterScreen } from "../screens/FilterScreen";
@@ -25,6 +26,12 @@ type RootStack = typeof Stack;
 declare module "@react-navigation/core" {
   interface RootNavigator extends RootStack {}
 }
+
+/**
+ * A transparent modal leaves the screen below laid out; hidden, its FlashList would mount every row.
+ * iOS needs no such help, and has the back swipe only on cards.
+ */
+const OVER_A_LIST = Platform.OS === "ios" ? "card" : "containedTransparentModal";
 
 export function Navigator() {
   useBackgroundWork();
@@ -56,16 +63,15 @@ export function Navigator() {
           navigationKey={isOnboarded ? "settings" : "onboarding"}
           getComponent={() => LinkAccountScreen}
         />
-        {/* These leave the screen below laid out: a hidden FlashList would mount all its rows. */}
-        <Stack.Group screenOptions={{ presentation: "containedTransparentModal" }}>
+        <Stack.Group screenOptions={{ presentation: OVER_A_LIST }}>
           <Stack.Screen name="Term" getComponent={() => TermScreen} />
           <Stack.Screen name="Report" getComponent={() => ReportScreen} />
-          <Stack.Screen
-            name="Filter"
-            getComponent={() => FilterScreen}
-            options={{ animation: "fade" }}
-          />
         </Stack.Group>
+        <Stack.Screen
+          name="Filter"
+          getComponent={() => FilterScreen}
+          options={{ presentation: "containedTransparentModal", animation: "fade" }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,7 +2,7 @@ import { SPECIALTIES } from "@wortvisite/content";
 import { applyFilter } from "@wortvisite/learning";
 import { NO_FILTER, TERM_TYPES } from "@wortvisite/shared";
 import { useTranslation } from "react-i18next";
-import { Button, Chip, Row, Section, SegmentedControl, Text } from "../components/ui";
+import { Button, Chip, LiveText, Row, Section, SegmentedControl, Text } from "../components/ui";
 import { Sheet } from "../components/ui/Sheet";
 import { useFormats } from "../hooks/useFormats";
 import type { ScreenProps } from "../navigation/routes";
@@ -23,9 +23,9 @@ export function FilterScreen({ navigation }: ScreenProps<"Filter">) {
 
   const footer = (
     <>
-      <Text aria-live="polite" variant="label" tone={count === 0 ? "danger" : "muted"} centered>
+      <LiveText variant="label" tone={count === 0 ? "danger" : "muted"} centered>
         {count === 0 ? t("filter.noMatch") : t("filter.matches", { count })}
-      </Text>
+      </LiveText>
       <Button large label={t("common.done")} onPress={close} />
     </>
   );

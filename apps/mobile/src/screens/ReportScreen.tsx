@@ -7,9 +7,10 @@ import {
   errorReportSchema,
   REPORT_FIELDS,
 } from "@wortvisite/shared";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard, type ScrollView } from "react-native";
 import { RequestFailure } from "../components/app/RequestFailure";
 import { TopBar } from "../components/app/TopBar";
 import { DiscardGuard } from "../components/report/DiscardGuard";
@@ -40,6 +41,13 @@ export function ReportScreen({ route, navigation }: ScreenProps<"Report">) {
     setQueued(true);
   });
 
+  // iOS does not bring a field of several lines above the keyboard by itself.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    const listener = Keyboard.addListener("keyboardDidShow", () => scroller.current?.scrollToEnd());
+    return () => listener.remove();
+  }, []);
+
   // Leaves only after the guard below has stood down.
   useEffect(() => {
     if (isQueued) navigation.goBack();
@@ -47,6 +55,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<"Report">) {
 
   return (
     <Screen
+      scrollRef={scroller}
       header={<TopBar title={t("report.title")} />}
       footer={
         <Button

@@ -1,8 +1,12 @@
-import { Circle, G, Line, Text as SvgText } from "react-native-svg";
+import { memo } from "react";
+import { Circle, Line, Text as SvgText } from "react-native-svg";
 import { useTheme } from "../../theme/theme";
 import { TYPE } from "../../theme/typography";
 
 const DISC_RADIUS = 14;
+const DOT_RADIUS = 2.5;
+/** The active pin ends in an open ring, which leaves a small structure visible. */
+const RING_RADIUS = 6;
 
 interface Point {
   x: number;
@@ -16,30 +20,29 @@ interface Props {
   isActive: boolean;
 }
 
-/** A disc at the margin with a leader to its dot on the art. */
-export function PinMark({ pin, dot, text, isActive }: Props) {
+/** A disc at the margin with a leader to its spot on the art. */
+export const PinMark = memo(function PinMark({ pin, dot, text, isActive }: Props) {
   const { tones, surfaces } = useTheme();
   const { fontFamily, fontSize } = TYPE.latin.captionStrong;
   const color = tones[isActive ? "primary" : "muted"].main;
-  const leader = { x1: pin.x, y1: pin.y, x2: dot.x, y2: dot.y };
+  const spot = { cx: dot.x, cy: dot.y, r: isActive ? RING_RADIUS : DOT_RADIUS };
+  const reach = 1 - spot.r / Math.hypot(dot.x - pin.x, dot.y - pin.y);
+  const leader = {
+    x1: pin.x,
+    y1: pin.y,
+    x2: pin.x + (dot.x - pin.x) * reach,
+    y2: pin.y + (dot.y - pin.y) * reach,
+  };
+  const stroke = { stroke: color, strokeWidth: isActive ? 2.2 : 0.8 };
+  // A casing in the card's colour keeps the lines visible on any tissue.
+  const casing = { stroke: surfaces.card, strokeWidth: isActive ? 4.5 : 2.2, strokeOpacity: 0.7 };
+
   return (
-    <G>
-      {/* A casing in the card's colour keeps the leader visible on any tissue. */}
-      <Line
-        {...leader}
-        stroke={surfaces.card}
-        strokeWidth={isActive ? 4.5 : 2}
-        strokeOpacity={isActive ? 0.9 : 0.6}
-      />
-      <Line {...leader} stroke={color} strokeWidth={isActive ? 2.5 : 0.8} />
-      <Circle
-        cx={dot.x}
-        cy={dot.y}
-        r={isActive ? 5 : 2.5}
-        fill={color}
-        stroke={surfaces.card}
-        strokeWidth={isActive ? 2 : 1}
-      />
+    <>
+      <Line {...leader} {...casing} />
+      <Circle {...spot} {...casing} fill="none" />
+      <Line {...leader} {...stroke} />
+      <Circle {...spot} {...stroke} fill={isActive ? "none" : color} />
       <Circle
         cx={pin.x}
         cy={pin.y}
@@ -57,6 +60,6 @@ export function PinMark({ pin, dot, text, isActive }: Props) {
       >
         {text}
       </SvgText>
-    </G>
+    </>
   );
-}
+});

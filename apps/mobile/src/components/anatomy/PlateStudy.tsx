@@ -7,10 +7,11 @@ import { StyleSheet, type ScrollView } from "react-native";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { useFormats } from "../../hooks/useFormats";
 import { germanNameOf, type Plate } from "../../lib/plates";
+import { space } from "../../theme/tokens";
 import { Pager } from "../app/Pager";
 import { TopBar } from "../app/TopBar";
 import { SpeakButton } from "../term/SpeakButton";
-import { Card, IconButton, Screen, Section, Text } from "../ui";
+import { Card, IconButton, LiveText, Row, Screen, Section, Stack, Text } from "../ui";
 import { LabelList } from "./LabelList";
 import { PinnedPlate } from "./PinnedPlate";
 import { Zoomable } from "./Zoomable";
@@ -32,15 +33,16 @@ export function PlateStudy({ plate, modeSwitch }: { plate: Plate; modeSwitch: Re
   if (!selected) return null;
   const { label, number, dot } = selected;
 
-  const header = (
-    <TopBar title={formats.name(plate)}>
+  const tools = (
+    <Row gap="sm">
+      <Stack fill>{modeSwitch}</Stack>
       <IconButton
         icon={isZoomed ? ZoomOut : ZoomIn}
         label={t(isZoomed ? "anatomy.zoomOut" : "anatomy.zoomIn")}
         onPress={() => setZoomed(!isZoomed)}
       />
       <SpeakButton text={germanNameOf(label)} />
-    </TopBar>
+    </Row>
   );
   const footer = (
     <Card padding="sm">
@@ -51,13 +53,13 @@ export function PlateStudy({ plate, modeSwitch }: { plate: Plate; modeSwitch: Re
         nextLabel={t("anatomy.nextPin")}
         onChange={setIndex}
       >
-        <Text
+        <LiveText
           role="heading"
           variant="title"
           tone="primary"
           language="de"
           centered
-        >{`${number} · ${germanNameOf(label)}`}</Text>
+        >{`${number} · ${germanNameOf(label)}`}</LiveText>
         <Text variant="caption" tone="muted" language="en" centered>
           {label.la ? `${label.la} · ${label.en}` : label.en}
         </Text>
@@ -69,8 +71,8 @@ export function PlateStudy({ plate, modeSwitch }: { plate: Plate; modeSwitch: Re
   );
 
   return (
-    <Screen scrollRef={scroller} header={header} footer={footer}>
-      {modeSwitch}
+    <Screen scrollRef={scroller} header={<TopBar title={formats.name(plate)} />} footer={footer}>
+      {tools}
       <Card padding="none" centered style={styles.plate}>
         <Zoomable
           width={width}
@@ -95,4 +97,4 @@ export function PlateStudy({ plate, modeSwitch }: { plate: Plate; modeSwitch: Re
   );
 }
 
-const styles = StyleSheet.create({ plate: { overflow: "hidden" } });
+const styles = StyleSheet.create({ plate: { overflow: "hidden", paddingVertical: space.sm } });

@@ -2,11 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { AnatomyQuizResult } from "@wortvisite/shared";
 import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
+import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { useFormats } from "../../hooks/useFormats";
 import type { Plate } from "../../lib/plates";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { Card, Stack, Text, Touchable } from "../ui";
+
+/** Below this, "Verdauungstrakt" would break in half a column. */
+const ROOM_FOR_LONG_NAMES = 320;
 
 interface Props {
   plate: Plate;
@@ -17,6 +21,7 @@ export function PlateTile({ plate, lastResult }: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useStyles();
+  const isNarrow = useColumnWidth() < ROOM_FOR_LONG_NAMES;
   const navigation = useNavigation();
   return (
     <Touchable
@@ -28,7 +33,7 @@ export function PlateTile({ plate, lastResult }: Props) {
           <Image source={plate.thumbnail} resizeMode="contain" style={styles.thumbnail} />
         </View>
         <Stack gap="none" style={styles.caption}>
-          <Text variant="label">{formats.name(plate)}</Text>
+          <Text variant={isNarrow ? "captionStrong" : "label"}>{formats.name(plate)}</Text>
           {lastResult ? (
             <Text variant="captionStrong" tone="success">
               {t("anatomy.lastQuiz", { score: lastResult.score, total: lastResult.total })}

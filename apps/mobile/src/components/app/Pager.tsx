@@ -24,7 +24,7 @@ export function Pager({
   return (
     <Row gap="sm">
       <IconButton icon={ChevronLeft} directional label={previousLabel} onPress={step(-1)} />
-      <Stack aria-live="polite" gap="none" fill>
+      <Stack gap="none" fill>
         {children}
       </Stack>
       <IconButton icon={ChevronRight} directional label={nextLabel} onPress={step(1)} />

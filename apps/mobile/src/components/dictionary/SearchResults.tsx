@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import type { Collection } from "../../stores/collection";
 import { column, space } from "../../theme/tokens";
-import { Button, EmptyState, Stack, Text } from "../ui";
+import { Button, EmptyState, LiveText, Stack } from "../ui";
 import { TermList } from "./TermList";
 
 interface Props {
@@ -45,9 +45,9 @@ export function SearchResults({ collection, query, specialtyId, onSearchEverywhe
   }
   return (
     <Stack gap="sm" fill style={styles.results}>
-      <Text aria-live="polite" variant="overline" tone="subtle">
+      <LiveText variant="overline" tone="subtle">
         {t("counts.terms", { count: terms.length })}
-      </Text>
+      </LiveText>
       <TermList terms={terms} />
     </Stack>
   );

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useRef } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import type { StoredTerm } from "../../lib/db/schema";
 import { themedStyles } from "../../theme/theme";
 import { TermRow } from "../term/TermRow";
@@ -31,6 +31,7 @@ export function TermList({ terms }: { terms: StoredTerm[] }) {
         ItemSeparatorComponent={Divider}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
       />
     </Card>
   );

@@ -8,7 +8,7 @@ import { useFormats } from "../../hooks/useFormats";
 import { useHistory } from "../../hooks/useHistory";
 import { Pager } from "../app/Pager";
 import { Pending } from "../app/Pending";
-import { Card, Figure, Row, SegmentedControl, Text } from "../ui";
+import { Card, Figure, LiveText, Row, SegmentedControl } from "../ui";
 import { HistoryChart } from "./HistoryChart";
 
 const RANGES = [7, 30, 90];
@@ -51,15 +51,15 @@ function Range({ days, streak }: { days: DayTally[]; streak: number }) {
             nextLabel={t("progress.nextDay")}
             onChange={setIndex}
           >
-            <Text variant="label" centered>
+            <LiveText variant="label" centered>
               {formats.day(day.from)}
-            </Text>
-            <Text variant="caption" tone="muted" centered>
+            </LiveText>
+            <LiveText variant="caption" tone="muted" centered>
               {t("progress.dayFigures", {
                 count: day.reviews,
                 accuracy: formats.percent(accuracyOf(day)),
               })}
-            </Text>
+            </LiveText>
           </Pager>
         )}
       </Card>

@@ -8,7 +8,7 @@ import { toCalendarDate } from "../../lib/calendar";
 import { useClock } from "../../stores/clock";
 import { services } from "../../stores/services";
 import { changeSettings, useSettings } from "../../stores/settings";
-import { Button, Dialog, Stack, Text } from "../ui";
+import { Button, Dialog, FieldError, Stack } from "../ui";
 
 const SUGGESTED_DAYS_AHEAD = 56;
 const MOST_DAYS_AHEAD = 730;
@@ -42,11 +42,7 @@ export function ExamDateDialog({ onClose }: { onClose: () => void }) {
           latest={range.end}
           onChange={setDay}
         />
-        {!isInRange && (
-          <Text role="alert" variant="captionStrong" tone="danger" centered>
-            {t("pace.dateInvalid")}
-          </Text>
-        )}
+        {!isInRange && <FieldError>{t("pace.dateInvalid")}</FieldError>}
       </Stack>
       <Button label={t("common.save")} disabled={!isInRange} onPress={save(toCalendarDate(day))} />
       {examDate && (

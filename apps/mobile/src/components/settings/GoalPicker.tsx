@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { changeSettings, useSettings } from "../../stores/settings";
-import { Chip, IconButton, Row, Stack, Text, TextField } from "../ui";
+import { Chip, FieldError, IconButton, Row, Stack, Text, TextField } from "../ui";
 
 const STEP = 5;
 const PRESETS = [10, 20, 30, 50, 100];
@@ -58,11 +58,7 @@ export function GoalPicker({ typed, setTyped, goal }: ReturnType<typeof useGoalD
           onPress={step(STEP)}
         />
       </Row>
-      {goal === undefined && (
-        <Text role="alert" variant="captionStrong" tone="danger" centered>
-          {t("goal.invalid", { min, max })}
-        </Text>
-      )}
+      {goal === undefined && <FieldError>{t("goal.invalid", { min, max })}</FieldError>}
       <Row role="radiogroup" aria-label={t("goal.presets")} gap="xs" wrap centered>
         {PRESETS.map((preset) => (
           <Chip

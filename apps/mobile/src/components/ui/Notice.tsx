@@ -4,6 +4,7 @@ import { radius, space } from "../../theme/tokens";
 import type { Tone } from "../../theme/tones";
 import { Icon, type Glyph } from "./Icon";
 import { Row, Stack } from "./Layout";
+import { useAnnouncement } from "./LiveText";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -16,9 +17,11 @@ interface Props {
 
 export function Notice({ icon, message, tone = "primary", action }: Props) {
   const { soft, faint } = useTheme().tones[tone];
+  const isAlert = tone !== "primary";
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <Row
-      role={tone === "primary" ? undefined : "alert"}
+      role={isAlert ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: soft, borderColor: faint }]}
     >
       <Icon icon={icon} tone={tone} />

@@ -4,6 +4,7 @@ import { themedStyles, useTheme } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { TYPE, type TextVariant } from "../../theme/typography";
 import { Row, Stack } from "./Layout";
+import { FieldError } from "./LiveText";
 import { Text } from "./Text";
 
 interface Props extends TextInputProps {
@@ -64,11 +65,7 @@ export function TextField({
         />
         {trailing}
       </Row>
-      {error !== undefined && (
-        <Text role="alert" variant="captionStrong" tone="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError>{error}</FieldError>}
       {hint !== undefined && (
         <Text variant="caption" tone="subtle">
           {hint}

@@ -1,14 +1,14 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useEffect, useState } from "react";
-import { AccessibilityInfo, Animated, StyleSheet } from "react-native";
+import { Animated, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../theme/theme";
 import { column, motion, shadow, space } from "../../theme/tokens";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
-import { Text } from "./Text";
+import { LiveText } from "./LiveText";
 
 const DROP_HEIGHT = 80;
 
@@ -23,7 +23,6 @@ export function Toast({ message, tone }: Props) {
   const [translateY] = useState(() => new Animated.Value(reduceMotion ? 0 : -DROP_HEIGHT));
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const drop = Animated.timing(translateY, {
       toValue: 0,
       duration: motion.normal,
@@ -31,14 +30,14 @@ export function Toast({ message, tone }: Props) {
     });
     drop.start();
     return () => drop.stop();
-  }, [message, translateY]);
+  }, [translateY]);
 
   return (
     <Animated.View style={[styles.place, { top: top + space.sm, transform: [{ translateY }] }]}>
-      <Card role="status" style={styles.toast}>
+      <Card style={styles.toast}>
         <Row>
           <Icon icon={tone === "success" ? CircleCheck : CircleAlert} tone={tone} />
-          <Text variant="label">{message}</Text>
+          <LiveText variant="label">{message}</LiveText>
         </Row>
       </Card>
     </Animated.View>

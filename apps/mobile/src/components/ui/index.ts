@@ -10,6 +10,7 @@ export { IconButton } from "./IconButton";
 export { IconWell } from "./IconWell";
 export { Row, Stack } from "./Layout";
 export { ListRow } from "./ListRow";
+export { FieldError, LiveText } from "./LiveText";
 export { Loading } from "./Loading";
 export { Notice } from "./Notice";
 export { Pill } from "./Pill";
