@@ -14,7 +14,8 @@ const DEV_API_URL = "http://localhost:8787";
 
 whenOnlyTab(() => {
   const App = createApp({
-    runSql: connectExpoSqlite(),
+    // A browser has no shared memory, so SQLite keeps its write-ahead log only under this lock.
+    runSql: connectExpoSqlite("exclusive"),
     newId: randomUUID,
     reminder: browserReminder,
     tokenVault: browserTokenVault,

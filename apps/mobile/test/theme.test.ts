@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { translucent } from "../src/theme/palette";
 import { HERO, SURFACES } from "../src/theme/tokens";
 import { TONES } from "../src/theme/tones";
 
@@ -62,7 +63,7 @@ describe.each(["light", "dark"])("in the %s theme", (scheme) => {
 
   it.each(ON_HERO)("%s text is readable along the hero's gradient, and on its glass", (tone) => {
     for (const ground of HERO.gradient) {
-      expectContrast(AA_TEXT, tones[tone].main, ground);
+      expectContrast(AA_TEXT, tones[tone].main, ground, translucent(HERO.glow, HERO.glowOpacity));
       expectContrast(AA_TEXT, tones[tone].main, ground, tones.glass.soft);
     }
   });

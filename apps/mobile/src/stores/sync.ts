@@ -33,10 +33,10 @@ async function syncOnce(): Promise<boolean> {
     if (failedWith(error, "unauthorized")) showToast(failure, "danger");
     return false;
   } finally {
-    const hasPulled = (useSync.getState().pulled?.stored ?? 0) > 0;
-    await Promise.all([refreshAccount(), hasPulled && loadCards()]).finally(() =>
-      useSync.setState({ isRunning: false }),
-    );
+    await Promise.all([
+      refreshAccount(),
+      useSync.getState().pulled?.hasNews && loadCards(),
+    ]).finally(() => useSync.setState({ isRunning: false }));
   }
 }
 
@@ -46,8 +46,7 @@ export function syncInBackground(): void {
 }
 
 export async function syncNow(): Promise<void> {
-  const isSynced = await oneAtATime(syncOnce);
-  await sendReports();
+  const [isSynced] = await Promise.all([oneAtATime(syncOnce), sendReports()]);
   const failure = useSync.getState().failure ?? useReports.getState().failure;
   if (failure) showToast(failure, "danger");
   else if (isSynced) showToast("account.synced", "success");

@@ -28,7 +28,7 @@ export const SURFACES = {
 export const HERO = {
   gradient: [navy, sky[800], sky[900]],
   glow: sky[400],
-  /** Any brighter, and muted text on glass misses AA contrast. */
+  /** Any brighter, and muted text over it misses AA contrast. */
   glowOpacity: 0.2,
   glassBorder: translucent(white, 0.15),
 } as const;

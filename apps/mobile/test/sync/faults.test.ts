@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
 import { idsOf, someCards, someLogs, someSettings } from "../../../api/test/support/records";
 import { mergePulled } from "../../src/lib/db/inbox";
+import { settleRating } from "../../src/lib/db/ratings";
 import { INTERRUPTIONS, interruptEverywhere } from "../db/interruption";
 import { NO_RECORDS, syncInTurn } from "./device";
 import { fakeCloudForEachTest, PULL, PUSH, whileHeld, YEAR } from "./fakeCloud";
@@ -87,10 +88,20 @@ describe("a restore of three pages", () => {
     const shown = [];
     await (await restoringDevice()).sync((progress) => shown.push(progress));
     expect(shown).toEqual([
-      { stored: 10, remaining: 15 },
-      { stored: 20, remaining: 5 },
-      { stored: 25, remaining: 0 },
+      { stored: 10, remaining: 15, hasNews: true },
+      { stored: 20, remaining: 5, hasNews: true },
+      { stored: 25, remaining: 0, hasNews: true },
     ]);
+  });
+
+  it("tells the echo of its own push from news", async () => {
+    const phone = await restoringDevice();
+    await phone.rate("ileus");
+    await phone.write(settleRating);
+    await phone.sync();
+    const shown = [];
+    await phone.sync((progress) => shown.push(progress));
+    expect(shown).toEqual([{ stored: 2, remaining: 0, hasNews: false }]);
   });
 
   it("shows a stored page while the next one is still on its way", async () => {
@@ -109,7 +120,7 @@ describe("a restore of three pages", () => {
     await expect(phone.sync()).rejects.toThrow("bad_reply");
     const shown = [];
     await phone.sync((progress) => shown.push(progress));
-    expect(shown).toEqual([{ stored: 5, remaining: 0 }]);
+    expect(shown).toEqual([{ stored: 5, remaining: 0, hasNews: true }]);
     expect(idsOf(phone.logs())).toEqual(idsOf(cloud.backup().reviewLogs));
   });
 
@@ -144,8 +155,8 @@ describe("a restore of three pages", () => {
     const phone = await restoringDevice();
     let rating;
     phone.sqlite.beforeStatement = (statement) => {
-      if (statement.startsWith('replace into "card_states"')) rating = phone.rate("ileus");
-      if (statement.startsWith('replace into "review_logs"')) throw new Error("disk I/O error");
+      if (statement.includes('into "card_states" (term_id')) rating = phone.rate("ileus");
+      if (statement.includes('into "review_logs" (id')) throw new Error("disk I/O error");
     };
     await expect(phone.sync()).rejects.toThrow("review_logs");
     const card = await rating;

@@ -25,7 +25,8 @@ export function AccountSettings() {
   const formats = useFormats();
   const navigation = useNavigation();
   const { email, lastSyncAt } = useAccount();
-  const { isRunning, failure } = useSync();
+  const isRunning = useSync((state) => state.isRunning);
+  const failure = useSync((state) => state.failure);
   const { unsent } = useReports();
   const [confirming, setConfirming] = useState<"unlink" | "delete">();
 

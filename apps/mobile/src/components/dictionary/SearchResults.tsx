@@ -1,5 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import type { Collection } from "../../stores/collection";
@@ -18,10 +18,7 @@ export function SearchResults({ collection, query, specialtyId, onSearchEverywhe
   const { t } = useTranslation();
 
   // The index is built once the list is drawn, and so before the first key.
-  useEffect(() => {
-    const timer = setTimeout(collection.searcher);
-    return () => clearTimeout(timer);
-  }, [collection]);
+  const buildIndex = () => requestAnimationFrame(() => setTimeout(collection.searcher));
 
   const terms = useMemo(() => {
     const found = query.trim() ? collection.searcher()(query) : collection.terms;
@@ -48,7 +45,7 @@ export function SearchResults({ collection, query, specialtyId, onSearchEverywhe
       <LiveText variant="overline" tone="subtle">
         {t("counts.terms", { count: terms.length })}
       </LiveText>
-      <TermList terms={terms} />
+      <TermList terms={terms} onFirstDrawn={buildIndex} />
     </Stack>
   );
 }

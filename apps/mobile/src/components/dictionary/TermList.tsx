@@ -15,7 +15,12 @@ function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-export function TermList({ terms }: { terms: StoredTerm[] }) {
+interface Props {
+  terms: StoredTerm[];
+  onFirstDrawn: () => void;
+}
+
+export function TermList({ terms, onFirstDrawn }: Props) {
   const styles = useStyles();
   const list = useRef<FlashListRef<StoredTerm>>(null);
   useLayoutEffect(() => {
@@ -27,6 +32,7 @@ export function TermList({ terms }: { terms: StoredTerm[] }) {
       <FlashList
         ref={list}
         data={terms}
+        onLoad={onFirstDrawn}
         renderItem={renderTerm}
         ItemSeparatorComponent={Divider}
         maintainVisibleContentPosition={NO_ANCHORING}

@@ -8,18 +8,32 @@ export function isAmong(column: SQLiteColumn, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Inserts the rows, each in place of any row with its key. */
-export async function replaceRows<Table extends SQLiteTable>(
+/** Stores each row in place of any with its key. One that is already there is not written again. */
+export async function upsertRows<Table extends SQLiteTable>(
   db: Queries,
   table: Table,
   rows: readonly Table["$inferSelect"][],
 ): Promise<void> {
   if (rows.length === 0) return;
   const keys = Object.keys(getTableColumns(table));
-  const names = sql.raw(keys.map(toSnakeCase).join(", "));
-  const values = sql.raw(keys.map((_, index) => `value ->> ${index}`).join(", "));
+  const list = (item: (name: string, index: number) => string) =>
+    sql.raw(keys.map(toSnakeCase).map(item).join(", "));
+  const names = list((name) => name);
+  const offered = list((name) => `excluded.${name}`);
   const tuples = JSON.stringify(rows.map((row) => keys.map((key): unknown => row[key])));
-  await db.run(sql`replace into ${table} (${names}) select ${values} from json_each(${tuples})`);
+  // Without "where true", SQLite takes the upsert's "on" for a join's.
+  await db.run(sql`
+    insert into ${table} (${names})
+    select ${list((_, index) => `value ->> ${index}`)} from json_each(${tuples}) where true
+    on conflict do update set (${names}) = (${offered}) where (${names}) is not (${offered})`);
+}
+
+/** Does the work, and tells whether it wrote any row. */
+export async function writesAnything(db: Queries, work: () => Promise<void>): Promise<boolean> {
+  const rowsWritten = async () => String(await db.values(sql`select total_changes()`));
+  const before = await rowsWritten();
+  await work();
+  return (await rowsWritten()) !== before;
 }
 
 /** Reads these columns from `source`, a table and any where clause. Rows come in no set order. */

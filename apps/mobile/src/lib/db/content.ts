@@ -1,6 +1,6 @@
 import { findAmbiguousHeadwords, inTeachingOrder } from "@wortvisite/learning";
 import type { Specialty, Term } from "@wortvisite/shared";
-import { replaceRows } from "./bulk";
+import { upsertRows } from "./bulk";
 import type { Database, Queries } from "./database";
 import { content, terms } from "./schema";
 
@@ -35,7 +35,7 @@ export async function installContent(database: Database, bundled: BundledContent
 
   await database.write(async (db) => {
     await db.update(terms).set({ position: null });
-    await replaceRows(db, terms, rows);
-    await replaceRows(db, content, [{ id: 1, version: bundled.version, reviewedTerms }]);
+    await upsertRows(db, terms, rows);
+    await upsertRows(db, content, [{ id: 1, version: bundled.version, reviewedTerms }]);
   });
 }

@@ -1,5 +1,5 @@
 import { beatsServerCopy, type CardState } from "@wortvisite/shared";
-import { replaceRows } from "./bulk";
+import { upsertRows } from "./bulk";
 import { readCards } from "./cards";
 import type { Queries } from "./database";
 import type { Records } from "./outbox";
@@ -18,7 +18,7 @@ async function mergeCards(db: Queries, pulled: CardState[]): Promise<void> {
     ...laterOf(own.get(card.termId), card),
     serverStamp: card.updatedAt,
   }));
-  await replaceRows(db, cardStates, merged);
+  await upsertRows(db, cardStates, merged);
 
   // The server sends a copy once, so an undo must not fall back behind it.
   const [undoable] = await db.select().from(undoableRating);
@@ -30,7 +30,7 @@ async function mergeCards(db: Queries, pulled: CardState[]): Promise<void> {
 /** Cards by the later stamp, logs as a union by id. */
 export async function mergePulled(db: Queries, pulled: Records): Promise<void> {
   if (pulled.cardStates.length > 0) await mergeCards(db, pulled.cardStates);
-  await replaceRows(
+  await upsertRows(
     db,
     reviewLogs,
     pulled.reviewLogs.map((log) => ({ ...log, sent: true })),

@@ -5,7 +5,7 @@ import {
   type ReviewLog,
 } from "@wortvisite/shared";
 import { and, eq, getTableColumns, gt, not, notInArray, sql } from "drizzle-orm";
-import { isAmong, replaceRows } from "./bulk";
+import { isAmong, upsertRows } from "./bulk";
 import { cardColumns } from "./cards";
 import type { Queries } from "./database";
 import { cardStates, disputableAnswer, reviewLogs, undoableRating } from "./schema";
@@ -80,7 +80,7 @@ export async function restampUnsentCards(
     .from(cardStates)
     .where(and(isUnsentCard, gt(cardStates.updatedAt, limit)));
   if (cards.length === 0) return;
-  await replaceRows(
+  await upsertRows(
     db,
     cardStates,
     cards.map((card) => ({ ...card, updatedAt: restamp(card.updatedAt, card.serverStamp) })),

@@ -2,7 +2,7 @@ import { ratingOutcomes, type LoopMode } from "@wortvisite/learning";
 import type { CardState, Rating } from "@wortvisite/shared";
 import { eq } from "drizzle-orm";
 import { stampAfter } from "./account";
-import { replaceRows } from "./bulk";
+import { upsertRows } from "./bulk";
 import { readCards, saveCard } from "./cards";
 import type { Queries } from "./database";
 import { cardStates, retrainList, reviewLogs, undoableRating } from "./schema";
@@ -40,7 +40,7 @@ export async function storeRating(db: Queries, given: RatingGiven): Promise<Card
   const [cleared] = correct
     ? await db.delete(retrainList).where(eq(retrainList.termId, termId)).returning()
     : [];
-  await replaceRows(db, undoableRating, [
+  await upsertRows(db, undoableRating, [
     { id: 1, logId, termId, cardBefore: cardBefore ?? null, missedAt: cleared?.missedAt ?? null },
   ]);
   return card;
@@ -55,7 +55,7 @@ export async function undoRating(db: Queries): Promise<CardState | null> {
   await db.delete(reviewLogs).where(eq(reviewLogs.id, logId));
   if (cardBefore) await saveCard(db, cardBefore);
   else await db.delete(cardStates).where(eq(cardStates.termId, termId));
-  if (missedAt) await replaceRows(db, retrainList, [{ termId, missedAt }]);
+  if (missedAt) await upsertRows(db, retrainList, [{ termId, missedAt }]);
   return cardBefore;
 }
 

@@ -1,7 +1,7 @@
 import { scoreOf } from "@wortvisite/learning";
 import type { TestAnswer, TestRound } from "@wortvisite/shared";
 import { and, desc, eq } from "drizzle-orm";
-import { replaceRows } from "./bulk";
+import { upsertRows } from "./bulk";
 import type { Queries } from "./database";
 import {
   disputableAnswer,
@@ -15,7 +15,7 @@ import { isCurrentTerm } from "./terms";
 
 async function saveRound(db: Queries, round: TestRound, answers: TestAnswer[]): Promise<TestRound> {
   const saved = { ...round, answers, score: scoreOf(answers) };
-  await replaceRows(db, testRounds, [saved]);
+  await upsertRows(db, testRounds, [saved]);
   return saved;
 }
 
@@ -33,7 +33,7 @@ export async function storeAnswer(
     .values({ id: logId, termId, mode: "test", rating: null, correct, at });
   if (!correct) await db.insert(retrainList).values({ termId, missedAt: at }).onConflictDoNothing();
   if (round.kind === "written") {
-    await (correct ? settleAnswer(db) : replaceRows(db, disputableAnswer, [{ id: 1, logId }]));
+    await (correct ? settleAnswer(db) : upsertRows(db, disputableAnswer, [{ id: 1, logId }]));
   }
   return saveRound(db, round, [...round.answers, answer]);
 }

@@ -43,19 +43,27 @@ export const terms = sqliteTable(
   (t) => [index("terms_outline").on(t.position, t.id, t.specialtyId, t.type, t.highYield)],
 );
 
-export const cardStates = sqliteTable("card_states", {
-  termId: text().primaryKey(),
-  status: text().$type<CardState["status"]>().notNull(),
-  easeFactor: real().notNull(),
-  intervalDays: real().notNull(),
-  repetitions: integer().notNull(),
-  lapses: integer().notNull(),
-  dueAt: text().notNull(),
-  lastReviewedAt: text(),
-  updatedAt: text().notNull(),
-  /** The `updatedAt` that the server is known to have seen. The row is unsent while they differ. */
-  serverStamp: text(),
-});
+export const cardStates = sqliteTable(
+  "card_states",
+  {
+    termId: text().primaryKey(),
+    status: text().$type<CardState["status"]>().notNull(),
+    easeFactor: real().notNull(),
+    intervalDays: real().notNull(),
+    repetitions: integer().notNull(),
+    lapses: integer().notNull(),
+    dueAt: text().notNull(),
+    lastReviewedAt: text(),
+    updatedAt: text().notNull(),
+    /** The `updatedAt` that the server is known to have seen. The row is unsent while they differ. */
+    serverStamp: text(),
+  },
+  (t) => [
+    index("card_states_unsent")
+      .on(t.updatedAt)
+      .where(sql`server_stamp is not updated_at`),
+  ],
+);
 
 export const reviewLogs = sqliteTable(
   "review_logs",

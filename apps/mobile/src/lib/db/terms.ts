@@ -15,12 +15,14 @@ export async function readOutlines(db: Queries): Promise<TermOutline[]> {
 }
 
 async function readRecords(db: Queries, condition?: SQL): Promise<StoredTerm[]> {
-  const rows = await db
-    .select({ record: terms.record })
+  // One JSON text crosses from SQLite several times faster than thousands of rows.
+  const [all] = await db
+    .select({
+      records: sql<string | null>`group_concat(${terms.record} order by ${terms.position})`,
+    })
     .from(terms)
-    .where(and(isCurrentTerm, condition))
-    .orderBy(terms.position);
-  return rows.map(({ record }) => record);
+    .where(and(isCurrentTerm, condition));
+  return JSON.parse(`[${all?.records ?? ""}]`) as StoredTerm[];
 }
 
 export function readCollection(db: Queries): Promise<StoredTerm[]> {

@@ -1,5 +1,6 @@
 import { beatsServerCopy, type PullReply } from "@wortvisite/shared";
 import { updateAccount } from "../db/account";
+import { writesAnything } from "../db/bulk";
 import { mergePulled } from "../db/inbox";
 import { adoptServerClock, type ClockReading } from "./clock";
 import type { SyncContext } from "./context";
@@ -8,21 +9,24 @@ import { readAccountOf, type Link } from "./link";
 export interface PullProgress {
   stored: number;
   remaining: number;
+  /** False while the server has sent only what this device pushed itself. */
+  hasNews: boolean;
 }
 
 type Page = PullReply & ClockReading;
 
 /** The page and its cursor are one transaction, so an interrupted pull resumes without a gap. */
-function storePage({ database, settings }: SyncContext, link: Link, page: Page): Promise<void> {
+function storePage({ database, settings }: SyncContext, link: Link, page: Page): Promise<boolean> {
   return database.write(async (db) => {
     const account = await readAccountOf(db, link);
     await adoptServerClock(db, settings, account, page);
-    await mergePulled(db, page);
+    const hasNews = await writesAnything(db, () => mergePulled(db, page));
     const pulled = page.settings;
     if (pulled) await settings.revise((own) => (beatsServerCopy(own, pulled) ? own : pulled));
     if (page.cursor !== account.cursor) {
       await updateAccount(db, { cursor: page.cursor, settingsServerStamp: pulled?.updatedAt });
     }
+    return hasNews;
   });
 }
 
@@ -38,10 +42,11 @@ export async function pullChanges(
   });
 
   let stored = 0;
+  let hasNews = false;
   const store = async (page: Page) => {
-    await storePage(context, link, page);
+    if (await storePage(context, link, page)) hasNews = true;
     stored += page.cardStates.length + page.reviewLogs.length;
-    onProgress({ stored, remaining: page.remaining });
+    onProgress({ stored, remaining: page.remaining, hasNews });
   };
 
   const { cursor } = await context.database.read((db) => readAccountOf(db, link));

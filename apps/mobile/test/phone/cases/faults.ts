@@ -90,7 +90,7 @@ describe("midnight", () => {
 describe("a launch", () => {
   test("shows onboarding while the terms are still being stored", async () => {
     phone.sqlite.beforeStatement = (statement) =>
-      statement.startsWith('replace into "terms"') && new Promise(() => {});
+      statement.includes('insert into "terms"') && new Promise(() => {});
     await launchApp();
     await tap(en.common.continue);
     expect(screen.getByText(en.onboarding.goal.title)).toBeVisible();

@@ -32,6 +32,7 @@ CREATE TABLE `card_states` (
 	`server_stamp` text
 );
 --> statement-breakpoint
+CREATE INDEX `card_states_unsent` ON `card_states` (`updated_at`) WHERE server_stamp is not updated_at;--> statement-breakpoint
 CREATE TABLE `content` (
 	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
 	`version` integer NOT NULL,
