@@ -2,7 +2,7 @@ import { UI_LANGUAGES } from "@wortvisite/shared";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { Wordmark } from "../components/app/Wordmark";
-import { GoalPicker, useGoalDraft } from "../components/settings/GoalPicker";
+import { GoalPicker } from "../components/settings/GoalPicker";
 import { ReminderSettings } from "../components/settings/ReminderSettings";
 import {
   Button,
@@ -18,6 +18,7 @@ import {
 } from "../components/ui";
 import { useAndroidBack } from "../hooks/useAndroidBack";
 import { useChosenLanguage } from "../hooks/useChosenLanguage";
+import { useGoalDraft } from "../hooks/useGoalDraft";
 import { LANGUAGE_NAMES } from "../i18n";
 import type { ScreenProps } from "../navigation/routes";
 import { moveOnboardingTo, ONBOARDING_STEPS, useOnboarding } from "../stores/onboarding";

@@ -9,6 +9,9 @@ import { Card } from "../ui";
 /** New results start at the top, whatever was in view before. */
 const NO_ANCHORING = { disabled: true };
 
+/** Each key redraws every mounted row, so few are kept out of view. */
+const DRAWN_AHEAD = 100;
+
 const renderTerm = ({ item }: { item: StoredTerm }) => <TermRow term={item} />;
 
 function Divider() {
@@ -32,6 +35,7 @@ export function TermList({ terms, onFirstDrawn }: Props) {
       <FlashList
         ref={list}
         data={terms}
+        drawDistance={DRAWN_AHEAD}
         onLoad={onFirstDrawn}
         renderItem={renderTerm}
         ItemSeparatorComponent={Divider}

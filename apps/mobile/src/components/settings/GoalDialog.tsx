@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { useGoalDraft } from "../../hooks/useGoalDraft";
 import { Button, Dialog } from "../ui";
-import { GoalPicker, useGoalDraft } from "./GoalPicker";
+import { GoalPicker } from "./GoalPicker";
 
 export function GoalDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

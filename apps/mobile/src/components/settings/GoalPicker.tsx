@@ -1,26 +1,13 @@
-import { DAILY_GOAL, typedGoalSchema } from "@wortvisite/shared";
+import { DAILY_GOAL } from "@wortvisite/shared";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { changeSettings, useSettings } from "../../stores/settings";
+import type { useGoalDraft } from "../../hooks/useGoalDraft";
 import { Chip, FieldError, IconButton, Row, Stack, Text, TextField } from "../ui";
 
 const STEP = 5;
 const PRESETS = [10, 20, 30, 50, 100];
-
-/** A goal while it is being chosen. `goal` is undefined as long as the text is not a valid one. */
-export function useGoalDraft() {
-  const [typed, setTyped] = useState(() => String(useSettings.getState().dailyGoal));
-  const goal = typedGoalSchema.safeParse(typed).data;
-  const saveThen = (next: () => void) => () => {
-    if (goal === undefined) return;
-    changeSettings({ dailyGoal: goal });
-    next();
-  };
-  return { typed, setTyped, goal, saveThen };
-}
 
 export function GoalPicker({ typed, setTyped, goal }: ReturnType<typeof useGoalDraft>) {
   const { t } = useTranslation();

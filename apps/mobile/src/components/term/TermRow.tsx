@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { withArticle } from "@wortvisite/learning";
 import Star from "lucide-react-native/icons/star";
+import { memo } from "react";
 import { Keyboard } from "react-native";
 import type { StoredTerm } from "../../lib/db/schema";
 import { Icon, ListRow } from "../ui";
 
-export function TermRow({ term }: { term: StoredTerm }) {
+export const TermRow = memo(function TermRow({ term }: { term: StoredTerm }) {
   const navigation = useNavigation();
   const open = () => {
     Keyboard.dismiss();
@@ -20,4 +21,4 @@ export function TermRow({ term }: { term: StoredTerm }) {
       onPress={open}
     />
   );
-}
+});

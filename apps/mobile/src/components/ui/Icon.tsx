@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/theme";
 import type { Tone } from "../../theme/tones";
@@ -14,13 +15,20 @@ interface Props {
   directional?: boolean;
 }
 
-export function Icon({ icon: Drawing, tone = "plain", size = 20, onSolid, directional }: Props) {
+// An SVG is costly to render again, and an icon's props seldom change.
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  tone = "plain",
+  size = 20,
+  onSolid,
+  directional,
+}: Props) {
   const { tones, isRtl } = useTheme();
   return (
     <View aria-hidden style={directional && isRtl && styles.mirrored}>
       <Drawing size={size} color={onSolid ? tones[tone].onMain : tones[tone].main} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
