@@ -7,7 +7,7 @@ import { element, filled, pathData, stroked } from "./svg";
 import type { Canvas, Figure } from "./svg";
 
 /** Paint that belongs to no structure and hides none. */
-export const detail =
+const detail =
   (paint: (canvas: Canvas) => string): Figure =>
   (canvas) =>
     canvas.pass.kind === "picture" || canvas.pass.withDetails ? paint(canvas) : "";

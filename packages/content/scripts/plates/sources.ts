@@ -8,7 +8,7 @@ export interface PlateSource extends Plate {
 }
 
 /** Every folder beside the kit is a plate, and the folder's name is its id. */
-export const plateIds = () => readdirSync(PLATES).filter((name) => name !== "kit");
+const plateIds = () => readdirSync(PLATES).filter((name) => name !== "kit");
 
 export async function loadPlate(id: string): Promise<PlateSource> {
   if (!plateIds().includes(id)) {
