@@ -32,7 +32,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">) {
   const { t } = useTranslation();
   const { place } = useOnboarding();
   const { uiLanguage } = useSettings();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const goalDraft = useGoalDraft();
   const index = ONBOARDING_STEPS.findIndex((step) => step === place);
   const previous = ONBOARDING_STEPS[index - 1];
@@ -73,7 +73,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">) {
           </Stack>
         ))}
       </Row>
-      {place === "language" && height >= ROOM_FOR_WELCOME && (
+      {place === "language" && height >= ROOM_FOR_WELCOME * fontScale && (
         <Hero>
           <Text variant="displaySmall" tone="glass">
             {t("onboarding.promise")}

@@ -6,7 +6,7 @@ import { TYPE } from "../../theme/typography";
 const DISC_RADIUS = 14;
 const DOT_RADIUS = 2.5;
 /** The active pin ends in an open ring, which leaves a small structure visible. */
-const RING_RADIUS = 6;
+const RING_RADIUS = 7;
 
 interface Point {
   x: number;
@@ -35,7 +35,11 @@ export const PinMark = memo(function PinMark({ pin, dot, text, isActive }: Props
   };
   const stroke = { stroke: color, strokeWidth: isActive ? 2.2 : 0.8 };
   // A casing in the card's colour keeps the lines visible on any tissue.
-  const casing = { stroke: surfaces.card, strokeWidth: isActive ? 4.5 : 2.2, strokeOpacity: 0.7 };
+  const casing = {
+    stroke: surfaces.card,
+    strokeWidth: isActive ? 5.5 : 2.2,
+    strokeOpacity: isActive ? 1 : 0.7,
+  };
 
   return (
     <>

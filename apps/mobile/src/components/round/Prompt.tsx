@@ -2,7 +2,7 @@ import { withArticle, type Question } from "@wortvisite/learning";
 import { useTranslation } from "react-i18next";
 import { useSpecialtyName } from "../../hooks/useSpecialtyName";
 import type { StoredTerm } from "../../lib/db/schema";
-import { Headword } from "../term/Headword";
+import { FittedGerman } from "../term/FittedGerman";
 import { Card, Pill, Text } from "../ui";
 
 export function Prompt({ term, asked }: Question<StoredTerm>) {
@@ -13,7 +13,8 @@ export function Prompt({ term, asked }: Question<StoredTerm>) {
       <Text variant="overline" tone="primary" centered>
         {t(`test.ask.${term.type}.${asked}`)}
       </Text>
-      <Headword
+      <FittedGerman
+        role="heading"
         text={asked === "meaning" ? withArticle(term) : term.meaningDe}
         largest={asked === "meaning" ? "display" : "displaySmall"}
         centered

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { themedStyles } from "../../theme/theme";
 import { radius, space, TOUCH_TARGET } from "../../theme/tokens";
 import { Row, Stack, Text } from "../ui";
-import { Headword } from "./Headword";
+import { FittedGerman } from "./FittedGerman";
 import { SpeakButton } from "./SpeakButton";
 import { Translations } from "./Translations";
 
@@ -16,7 +16,12 @@ export function TermAnswer({ term }: { term: Term }) {
     <Stack>
       <Row gap="sm">
         <Stack gap="none" fill>
-          <Headword text={withArticle(term)} reserved={TOUCH_TARGET + space.sm} />
+          <FittedGerman
+            role="heading"
+            text={withArticle(term)}
+            largest="display"
+            reserved={TOUCH_TARGET + space.sm}
+          />
           {term.plural && (
             <Text variant="caption" tone="subtle">
               {t("term.plural", { plural: term.plural })}
@@ -34,9 +39,7 @@ export function TermAnswer({ term }: { term: Term }) {
         <Text variant="overline" tone="primary">
           {t(`term.meaning.${term.type}`)}
         </Text>
-        <Text variant="titleLarge" language="de">
-          {term.meaningDe}
-        </Text>
+        <FittedGerman text={term.meaningDe} largest="titleLarge" reserved={2 * space.md} />
         {term.otherMeanings && (
           <Text variant="caption" tone="muted" language="de">
             {term.otherMeanings.join(" · ")}

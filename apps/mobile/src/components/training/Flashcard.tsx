@@ -7,7 +7,7 @@ import { revealCard, type ShownCard } from "../../stores/training";
 import { useTheme } from "../../theme/theme";
 import { motion, space } from "../../theme/tokens";
 import { Examples } from "../term/Examples";
-import { Headword } from "../term/Headword";
+import { FittedGerman } from "../term/FittedGerman";
 import { SpeakButton } from "../term/SpeakButton";
 import { TermAnswer } from "../term/TermAnswer";
 import { TermBadges } from "../term/TermBadges";
@@ -42,7 +42,12 @@ export function Flashcard({ term, isRevealed }: ShownCard) {
         ) : (
           <>
             <Pressable accessible={false} tabIndex={-1} onPress={revealCard} style={styles.front}>
-              <Headword text={withArticle(term)} largest="displayLarge" centered />
+              <FittedGerman
+                role="heading"
+                text={withArticle(term)}
+                largest="displayLarge"
+                centered
+              />
               <Text tone="subtle" centered>
                 {t(`training.prompt.${term.type}`)}
               </Text>

@@ -1,24 +1,24 @@
+import type { ComponentProps } from "react";
 import { useWindowDimensions } from "react-native";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { space } from "../../theme/tokens";
 import { TYPE } from "../../theme/typography";
 import { Text } from "../ui";
 
-const SIZES = ["displayLarge", "display", "displaySmall", "title"] as const;
+const SIZES = ["displayLarge", "display", "displaySmall", "titleLarge", "title", "label"] as const;
 
-/** The width of an average letter of heavy Inter, in font sizes. */
+/** The width of an average letter of bold Inter, in font sizes. */
 const LETTER_WIDTH = 0.6;
 
-interface Props {
+interface Props extends ComponentProps<typeof Text> {
   text: string;
+  largest: (typeof SIZES)[number];
   /** Room that its neighbours in the card take. */
   reserved?: number;
-  largest?: (typeof SIZES)[number];
-  centered?: boolean;
 }
 
 /** German text in the largest size at which its longest word still fits on one line of a card. */
-export function Headword({ text, reserved = 0, largest = "display", centered }: Props) {
+export function FittedGerman({ text, largest, reserved = 0, ...rest }: Props) {
   const room = useColumnWidth() - 2 * space.xl - reserved;
   const { fontScale } = useWindowDimensions();
   const letters = Math.max(...text.split(/[ -]/).map((word) => word.length));
@@ -26,7 +26,7 @@ export function Headword({ text, reserved = 0, largest = "display", centered }: 
     (size) => letters * LETTER_WIDTH * fontScale * Number(TYPE.latin[size].fontSize) <= room,
   );
   return (
-    <Text role="heading" variant={fitting ?? "title"} language="de" centered={centered}>
+    <Text variant={fitting ?? "label"} language="de" {...rest}>
       {text}
     </Text>
   );
