@@ -2,8 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "ex
 import type { RunSql } from "../lib/db/database";
 
 /** 32 MB of cache hold the indexes of years of reviews during a restore. */
-const TUNING =
-  "pragma journal_mode = wal; pragma cache_size = -32000; pragma wal_autocheckpoint = 4000";
+const TUNING = "pragma journal_mode = wal; pragma cache_size = -32000";
 
 /** Opens the file with the first statement, and tries again with the next if that fails. */
 export function connectExpoSqlite(lockingMode: "normal" | "exclusive" = "normal"): RunSql {

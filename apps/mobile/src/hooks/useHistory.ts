@@ -3,14 +3,10 @@ import type { Queries } from "../lib/db/database";
 import { readHistory, readStreak } from "../lib/db/history";
 import { useStored } from "./useStored";
 
+/** The streak may reach back years, so it is read second and the days do not wait for it. */
 export function useHistory(dayCount: number) {
-  return useStored(
-    useCallback(
-      async (db: Queries, now: Date) => ({
-        days: await readHistory(db, dayCount, now),
-        streak: await readStreak(db, now),
-      }),
-      [dayCount],
-    ),
+  const days = useStored(
+    useCallback((db: Queries, now: Date) => readHistory(db, dayCount, now), [dayCount]),
   );
+  return { days, streak: useStored(readStreak) };
 }

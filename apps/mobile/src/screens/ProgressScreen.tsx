@@ -37,15 +37,16 @@ export function ProgressScreen() {
         </Card>
       )}
       <Section title={t("progress.history")}>
-        <History />
-      </Section>
-      <Section title={t("progress.bySpecialty")}>
-        {progress.cards.size > 0 && (
-          <Text variant="caption" tone="muted">
-            {masteredMeans}
-          </Text>
-        )}
-        <SpecialtyMastery standing={progress} />
+        <History>
+          <Section title={t("progress.bySpecialty")}>
+            {progress.cards.size > 0 && (
+              <Text variant="caption" tone="muted">
+                {masteredMeans}
+              </Text>
+            )}
+            <SpecialtyMastery standing={progress} />
+          </Section>
+        </History>
       </Section>
     </Screen>
   );

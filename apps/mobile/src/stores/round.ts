@@ -38,6 +38,8 @@ export interface OpenRound {
 
 export const useRound = create<{ round: OpenRound | null }>(() => ({ round: null }));
 
+const GRADER_DELAY_MS = 100;
+
 const unlessBusy = createTapGuard();
 
 export async function startRound(kind: TestRound["kind"], isTimed: boolean): Promise<void> {
@@ -51,8 +53,8 @@ export async function startRound(kind: TestRound["kind"], isTimed: boolean): Pro
     );
     return { term, asked, options };
   });
-  // Built now, so that the first answer does not wait for it.
-  if (kind === "written") grader();
+  // Built while the first question is read, so that neither it nor its answer waits.
+  if (kind === "written") setTimeout(grader, GRADER_DELAY_MS);
 
   const now = new Date();
   const record = {

@@ -2,7 +2,7 @@ import { accuracyOf, totalOf, type DayTally } from "@wortvisite/learning";
 import Flame from "lucide-react-native/icons/flame";
 import Layers from "lucide-react-native/icons/layers";
 import Target from "lucide-react-native/icons/target";
-import { useState } from "react";
+import { useDeferredValue, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../hooks/useFormats";
 import { useHistory } from "../../hooks/useHistory";
@@ -13,7 +13,7 @@ import { HistoryChart } from "./HistoryChart";
 
 const RANGES = [7, 30, 90];
 
-function Range({ days, streak }: { days: DayTally[]; streak: number }) {
+function Range({ days, streak }: { days: DayTally[]; streak: number | undefined }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const [index, setIndex] = useState(days.length - 1);
@@ -38,7 +38,7 @@ function Range({ days, streak }: { days: DayTally[]; streak: number }) {
           icon={Flame}
           tone="warning"
           label={t("progress.streak")}
-          value={formats.number(streak)}
+          value={streak === undefined ? "–" : formats.number(streak)}
         />
       </Row>
       <Card>
@@ -67,10 +67,12 @@ function Range({ days, streak }: { days: DayTally[]; streak: number }) {
   );
 }
 
-export function History() {
+/** `children` stand below the fold, and are drawn only after the chart. */
+export function History({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(7);
-  const history = useHistory(dayCount);
+  const { days, streak } = useHistory(dayCount);
+  const isChartDrawn = useDeferredValue(days.status !== "loading");
   return (
     <>
       <SegmentedControl
@@ -79,11 +81,12 @@ export function History() {
         value={dayCount}
         onChange={setDayCount}
       />
-      {history.status === "ready" ? (
-        <Range key={history.value.days.length} {...history.value} />
+      {days.status === "ready" ? (
+        <Range key={days.value.length} days={days.value} streak={streak.value} />
       ) : (
-        <Pending status={history.status} />
+        <Pending status={days.status} />
       )}
+      {isChartDrawn && children}
     </>
   );
 }

@@ -13,8 +13,10 @@ export function Week() {
   const formats = useFormats();
   const styles = useStyles();
   const history = useHistory(7);
-  if (history.status !== "ready") return <Pending status={history.status} />;
-  const { days, streak } = history.value;
+  if (history.days.status !== "ready") return <Pending status={history.days.status} />;
+  if (history.streak.status !== "ready") return <Pending status={history.streak.status} />;
+  const days = history.days.value;
+  const streak = history.streak.value;
 
   return (
     <Card>
