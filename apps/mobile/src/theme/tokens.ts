@@ -45,7 +45,7 @@ export type Space = keyof typeof space;
 
 export const radius = { well: 14, input: 16, glass: 18, card: 20, sheet: 28, hero: 32, pill: 999 };
 
-export const motion = { quick: 120, normal: 200, slow: 320, pressedScale: 0.97 };
+export const motion = { normal: 200, slow: 320, pressedScale: 0.97 };
 
 export const TOUCH_TARGET = 44;
 
