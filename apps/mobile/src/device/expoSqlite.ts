@@ -1,10 +1,8 @@
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
 import type { RunSql } from "../lib/db/database";
 
-const TUNING = `
-  pragma journal_mode = wal;
-  pragma journal_size_limit = 8000000; -- or the log stays as large as its largest transaction
-  pragma cache_size = -32000; -- 32 MB hold the indexes of years of reviews during a restore`;
+/** 32 MB of cache hold the indexes of years of reviews during a restore. */
+const TUNING = "pragma journal_mode = wal; pragma cache_size = -32000";
 
 /** Opens the file with the first statement, and tries again with the next if that fails. */
 export function connectExpoSqlite(lockingMode: "normal" | "exclusive" = "normal"): RunSql {

@@ -3,6 +3,7 @@ import { loadAsync as loadFonts } from "expo-font";
 import { create } from "zustand";
 import { updateAccount } from "../lib/db/account";
 import { installContent, type BundledContent } from "../lib/db/content";
+import { emptyWriteAheadLog } from "../lib/db/database";
 import { migrate } from "../lib/db/migrate";
 import { settleRating } from "../lib/db/ratings";
 import { settleAnswer } from "../lib/db/rounds";
@@ -79,7 +80,9 @@ export function launch(): void {
   useLaunch.setState({ storage: "opening", canSync: false });
   const launched = Promise.all([openStorage(), prepareInterface()]).then(
     async ([, { hasSettings }]) => {
-      if (useLaunch.getState().storage === "open") await prepareSync(hasSettings);
+      if (useLaunch.getState().storage !== "open") return;
+      await prepareSync(hasSettings);
+      await database.read(emptyWriteAheadLog);
     },
   );
   toastOnFailure(launched);

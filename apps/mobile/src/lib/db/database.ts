@@ -18,6 +18,11 @@ export interface Database {
   write: Turn;
 }
 
+/** An app is killed, never closed, so each launch would read the whole write-ahead log again. */
+export async function emptyWriteAheadLog(db: Queries): Promise<void> {
+  await db.run(sql`pragma wal_checkpoint(truncate)`);
+}
+
 /** There is one connection, so work takes turns: nothing may run inside another's transaction. */
 export function createDatabase(runSql: RunSql): Database {
   const db = drizzle(
