@@ -1,10 +1,10 @@
 import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 import { createApp } from "../src/createApp";
-import { connectExpoSqlite } from "../src/device/expoSqlite";
 import { BrowserDateTimeField } from "./BrowserDateTimeField";
 import { browserDirection, DirectionFrame } from "./browserDirection";
 import { browserReminder } from "./browserReminder";
+import { connectBrowserSqlite } from "./browserSqlite";
 import { browserTokenVault } from "./browserTokenVault";
 import { browserVoice } from "./browserVoice";
 import { exposeConsoleTools } from "./consoleTools";
@@ -14,8 +14,7 @@ const DEV_API_URL = "http://localhost:8787";
 
 whenOnlyTab(() => {
   const App = createApp({
-    // A browser has no shared memory, so SQLite keeps its write-ahead log only under this lock.
-    runSql: connectExpoSqlite("exclusive"),
+    runSql: connectBrowserSqlite(),
     newId: randomUUID,
     reminder: browserReminder,
     tokenVault: browserTokenVault,
