@@ -86,6 +86,43 @@ test("undo takes back the last rating, and a double tap rates once", async ({ le
   ]);
 });
 
+test("a double tap never presses the button that takes the first one's place", async ({
+  learner,
+}) => {
+  // Both taps come from the page itself, so that a slow machine cannot space them out.
+  const tapTwice = (key) =>
+    learner.control(key).evaluate(async (button) => {
+      const { top } = button.getBoundingClientRect();
+      const at = { clientX: 240, clientY: top + 20, bubbles: true };
+      const now = performance.now();
+      performance.now = () => now;
+      button.dispatchEvent(new MouseEvent("click", at));
+      while (button.isConnected) await new Promise((resume) => setTimeout(resume));
+      document.elementFromPoint(at.clientX, at.clientY).dispatchEvent(new MouseEvent("click", at));
+      delete performance.now;
+    });
+  await learner.installAndOnboard();
+  await learner.tap("common.start");
+  await tapTwice("training.reveal");
+  expect(await learner.sql("select * from review_logs")).toEqual([]);
+
+  await learner.page.waitForTimeout(350);
+  await tapTwice("training.ratings.good");
+  await learner.sees("2 of 20");
+  await expect(learner.control("training.reveal")).toBeVisible();
+});
+
+test("a reload while the database is busy opens it again", async ({ learner }) => {
+  await learner.installAndOnboard();
+  await learner.study("good", 1);
+  await learner.page.evaluate(() => {
+    window.wortvisite.sql("select sum(a.position * b.position) from terms a, terms b");
+    return new Promise((resume) => setTimeout(resume, 100));
+  });
+  await learner.page.reload();
+  await learner.seesFigure("New", 19);
+});
+
 test("the day turns without a restart, and day 2 says why it has no new cards", async ({
   learner,
 }) => {

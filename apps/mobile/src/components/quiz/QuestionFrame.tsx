@@ -37,6 +37,7 @@ export function QuestionFrame({
   const onward = (
     <Button
       large
+      takesOver
       label={t(isLast ? "quiz.showResult" : "quiz.next")}
       disabled={!feedback}
       onPress={isLast ? onFinish : onNext}

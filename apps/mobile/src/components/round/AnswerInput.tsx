@@ -71,13 +71,26 @@ export function AnswerInput({ onSubmit }: { onSubmit: (typed: string) => void })
           </Touchable>
         ))}
       </Row>
-      <Button
-        variant={answer ? "solid" : "soft"}
-        label={t(answer ? "written.check" : "written.skip")}
-        onPress={() => onSubmit(answer)}
-      />
+      <Row gap="sm" level>
+        <Button
+          takesOver
+          variant="soft"
+          label={t("written.skip")}
+          onPress={() => onSubmit("")}
+          style={styles.action}
+        />
+        <Button
+          label={t("written.check")}
+          disabled={!answer}
+          onPress={() => onSubmit(answer)}
+          style={styles.action}
+        />
+      </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ key: { flex: 1, borderRadius: radius.well } });
+const styles = StyleSheet.create({
+  key: { flex: 1, borderRadius: radius.well },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -49,6 +49,7 @@ export function RatingButtons({ shown, mode }: { shown: ShownCard; mode: LoopMod
         return (
           <Touchable
             key={rating}
+            takesOver
             onPress={() => rate(rating)}
             style={[styles.button, { flexBasis, backgroundColor: soft, borderColor: faint }]}
           >

@@ -5,6 +5,8 @@ import { DeviceEventEmitter, Platform } from "react-native";
 import en from "../../../src/i18n/en.json";
 import { phone } from "./phone";
 
+let fingerY = 0;
+
 /** React renders only at the end of an `act`, and what it renders may read the database in turn. */
 const RENDERS_TO_SETTLE = 4;
 
@@ -30,7 +32,8 @@ export function control(name: string | RegExp) {
 }
 
 export async function press(element) {
-  fireEvent.press(element);
+  // Each tap lands elsewhere, so that none counts as the second half of a double tap.
+  fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: (fingerY += 100) } });
   await wait();
 }
 
