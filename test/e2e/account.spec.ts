@@ -24,6 +24,14 @@ async function linkedLearner(learner, api, email = newAddress()) {
   await learner.linkAccount(api, email);
 }
 
+async function backUpGoal(learner, goal) {
+  await learner.tap("goal.title");
+  await learner.control("goal.title", "textbox").fill(goal);
+  await learner.tap("common.save");
+  await learner.tap("account.syncNow");
+  await learner.sees("Your progress is up to date.");
+}
+
 test("check 10: a report made offline is queued, and sent on reconnecting", async ({
   learner,
   api,
@@ -54,11 +62,7 @@ test("check 11: linking after a reinstall restores cards, logs and settings", as
 }) => {
   const email = newAddress();
   await linkedLearner(learner, api, email);
-  await learner.tap("goal.title");
-  await learner.control("goal.title", "textbox").fill("60");
-  await learner.tap("common.save");
-  await learner.tap("account.syncNow");
-  await learner.sees("Your progress is up to date.");
+  await backUpGoal(learner, "60");
 
   const reinstalled = await newDevice();
   await reinstalled.install();
@@ -91,6 +95,54 @@ test("check 12: deleting cloud data empties the server and keeps local progress"
   expect(await wholeServer()).not.toMatch(new RegExp(`${userId}|${email}`));
   await expect(learner.control("account.link")).toBeVisible();
   expect(await learner.sql(CARDS)).toHaveLength(3);
+});
+
+test("a restore that is left unfinished is shown on Today and never overwrites the backup", async ({
+  learner,
+  newDevice,
+  api,
+}) => {
+  const email = newAddress();
+  await linkedLearner(learner, api, email);
+  await backUpGoal(learner, "60");
+
+  const second = await newDevice();
+  await second.page.route("**/sync*", (route) => route.abort());
+  await second.install();
+  await second.tap("onboarding.restore");
+  await second.signIn(api, email);
+  await second.sees("The sync was interrupted");
+  await second.tap("common.back");
+  await second.sees("Your backup has not fully arrived yet.");
+  await second.openTab("settings");
+  await second.tap("settings.themes.dark", "radio");
+
+  await second.page.unrouteAll();
+  await second.openTab("today");
+  await second.tap("common.retry");
+  await second.sees("of 60");
+  await expect(second.shown("Your backup has not fully arrived yet.")).toHaveCount(0);
+});
+
+test("an open loop skips the cards that another device has rated", async ({
+  learner,
+  newDevice,
+  api,
+}) => {
+  const email = newAddress();
+  await learner.installAndOnboard();
+  await learner.linkAccount(api, email);
+  await learner.page.context().setOffline(true);
+  await learner.openTab("today");
+  await learner.tap("common.start");
+  await linkedLearner(await newDevice(), api, email);
+
+  await learner.page.context().setOffline(false);
+  await expect.poll(() => learner.sql(CARDS)).toHaveLength(3);
+  await learner.rate("good");
+  await learner.sees("This card was just rated on another device.");
+  await learner.sees("1 of 17");
+  expect(await learner.sql("select * from review_logs")).toHaveLength(3);
 });
 
 test("the report form refuses three emoji and asks before discarding text", async ({ learner }) => {

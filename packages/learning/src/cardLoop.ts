@@ -28,3 +28,17 @@ export function advanceLoop(
     ratings: [...loop.ratings, rating],
   };
 }
+
+/** Leaves out the cards that another device has rated since they were dealt. */
+export function keepDueAndNew(
+  loop: CardLoop,
+  cards: ReadonlyMap<string, Schedule>,
+  now: Date,
+): CardLoop {
+  const isDue = isDueAt(now);
+  const pendingIds = loop.pendingIds.filter((termId) => {
+    const card = cards.get(termId);
+    return !card || isDue(card);
+  });
+  return { ...loop, pendingIds };
+}

@@ -60,7 +60,7 @@ export function Navigator() {
         <Stack.Screen name="Dictionary" getComponent={() => DictionaryScreen} />
         <Stack.Screen
           name="LinkAccount"
-          navigationKey={isOnboarded ? "settings" : "onboarding"}
+
           getComponent={() => LinkAccountScreen}
         />
         <Stack.Group screenOptions={{ presentation: OVER_A_LIST }}>

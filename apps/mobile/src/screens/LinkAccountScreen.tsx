@@ -10,23 +10,17 @@ import type { ScreenProps } from "../navigation/routes";
 import { useAccount } from "../stores/account";
 import { useLaunch } from "../stores/launch";
 import type { Challenge } from "../stores/linking";
-import { moveOnboardingTo, useOnboarding } from "../stores/onboarding";
 
 export function LinkAccountScreen({ navigation }: ScreenProps<"LinkAccount">) {
   const { t } = useTranslation();
   const { storage } = useLaunch();
-  const { place } = useOnboarding();
   const { linkId } = useAccount();
   const [attempt, setAttempt] = useState<Challenge | { email: string }>({ email: "" });
 
   function currentStep() {
     if (storage !== "open") return <Pending status="loading" />;
     if (linkId !== null) {
-      return (
-        <FirstSyncStep
-          onDone={() => (place === "done" ? navigation.goBack() : moveOnboardingTo("done"))}
-        />
-      );
+      return <FirstSyncStep onDone={() => navigation.goBack()} />;
     }
     if (!("challengeId" in attempt))
       return <EmailStep initialEmail={attempt.email} onSent={setAttempt} />;

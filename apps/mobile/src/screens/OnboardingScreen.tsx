@@ -1,4 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { UI_LANGUAGES } from "@wortvisite/shared";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { Wordmark } from "../components/app/Wordmark";
@@ -21,6 +23,7 @@ import { useChosenLanguage } from "../hooks/useChosenLanguage";
 import { useGoalDraft } from "../hooks/useGoalDraft";
 import { LANGUAGE_NAMES } from "../i18n";
 import type { ScreenProps } from "../navigation/routes";
+import { useAccount } from "../stores/account";
 import { moveOnboardingTo, ONBOARDING_STEPS, useOnboarding } from "../stores/onboarding";
 import { changeSettings, useSettings } from "../stores/settings";
 
@@ -40,6 +43,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">) {
 
   const goBack = previous && (() => moveOnboardingTo(previous));
   useAndroidBack(goBack);
+
+  // A restore has brought its own goal and language, which these steps must not replace.
+  const isFocused = useIsFocused();
+  const isLinked = useAccount(({ linkId }) => linkId !== null);
+  useEffect(() => {
+    if (isFocused && isLinked) moveOnboardingTo("done");
+  }, [isFocused, isLinked]);
 
   if (place === "done") return null;
 

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Wordmark } from "../components/app/Wordmark";
 import { QueueNotices } from "../components/today/QueueNotices";
+import { RestoreNotice } from "../components/today/RestoreNotice";
 import { SearchEntry } from "../components/today/SearchEntry";
 import { TodayHero } from "../components/today/TodayHero";
 import { UpNext } from "../components/today/UpNext";
@@ -15,6 +16,7 @@ export function TodayScreen() {
     <Screen inTabs>
       <Wordmark />
       <SearchEntry />
+      <RestoreNotice />
       <TodayHero {...day} />
       <QueueNotices {...day.queue} />
       <Section title={t("today.week")}>

@@ -8,3 +8,7 @@ export const useAccount = create<Account>(() => NEVER_LINKED);
 export async function refreshAccount(): Promise<void> {
   useAccount.setState(await database.read(readAccount));
 }
+
+export function awaitsFirstSync({ linkId, lastSyncAt }: Account): boolean {
+  return linkId !== null && lastSyncAt === null;
+}

@@ -3,7 +3,7 @@ import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { pickLanguage } from "../i18n";
 import { readSettings, writeSettings } from "../lib/settingsStorage";
-import { useAccount } from "./account";
+import { awaitsFirstSync, useAccount } from "./account";
 import { useOnboarding } from "./onboarding";
 import { toastOnFailure } from "./toast";
 
@@ -42,14 +42,15 @@ export async function settingsWritten(): Promise<void> {
 
 export function changeSettings(change: Partial<Settings>): void {
   const stamped = (current: Settings): Settings => {
-    const { linkId, clockOffsetMs } = useAccount.getState();
-    // Values from onboarding keep the epoch, so that a reinstall never overwrites the backup.
-    const isOnboarding = useOnboarding.getState().place !== "done" && linkId === null;
-    const serverNow = Date.now() + clockOffsetMs;
+    const account = useAccount.getState();
+    // Defaults keep the epoch through onboarding and a restore, so they never overwrite the backup.
+    const isSettingUp = useOnboarding.getState().place !== "done" || awaitsFirstSync(account);
+    const keepsEpoch = isSettingUp && current.updatedAt === EPOCH;
+    const serverNow = Date.now() + account.clockOffsetMs;
     return {
       ...current,
       ...change,
-      updatedAt: isOnboarding ? EPOCH : nextStamp(serverNow, current.updatedAt),
+      updatedAt: keepsEpoch ? EPOCH : nextStamp(serverNow, current.updatedAt),
     };
   };
   toastOnFailure(reviseSettings(stamped));

@@ -1,5 +1,6 @@
 import {
   advanceLoop,
+  keepDueAndNew,
   openLoop,
   type CardLoop,
   type LoopMode,
@@ -42,12 +43,13 @@ export const useTraining = create<Training>(() => ({
 
 const unlessBusy = createTapGuard();
 
-function show(loop: CardLoop, beforeRating: Training["beforeRating"]): void {
+function show(dealt: CardLoop, beforeRating: Training["beforeRating"]): void {
+  const { mode, terms } = useTraining.getState();
+  const { cards } = useProgress.getState();
+  const loop = mode === "training" ? keepDueAndNew(dealt, cards, new Date()) : dealt;
   const [termId] = loop.pendingIds;
-  const term = termId === undefined ? undefined : useTraining.getState().terms.get(termId);
-  const shown = term
-    ? { term, state: useProgress.getState().cards.get(term.id), isRevealed: false }
-    : null;
+  const term = termId === undefined ? undefined : terms.get(termId);
+  const shown = term ? { term, state: cards.get(term.id), isRevealed: false } : null;
   useTraining.setState({ loop, shown, beforeRating });
 }
 
