@@ -106,7 +106,7 @@ test("a double tap never presses the button that takes the first one's place", a
   await tapTwice("training.reveal");
   expect(await learner.sql("select * from review_logs")).toEqual([]);
 
-  await learner.page.waitForTimeout(350);
+  await learner.outwaitDoubleTap();
   await tapTwice("training.ratings.good");
   await learner.sees("2 of 20");
   await expect(learner.control("training.reveal")).toBeVisible();
@@ -217,6 +217,7 @@ test("a full disk keeps the card, says so, and loses nothing", async ({ learner,
   expect(complaints.splice(0)).not.toEqual([]);
 
   await learner.sql("drop trigger fill");
+  await learner.outwaitDoubleTap();
   await learner.tap("training.ratings.good");
   await learner.sees("3 of 20");
 });

@@ -30,6 +30,11 @@ export class Learner {
     return this.control(key, role).click();
   }
 
+  /** Before a second tap on the same spot that is meant as a tap of its own. */
+  outwaitDoubleTap() {
+    return this.page.waitForTimeout(350);
+  }
+
   openTab(name: string) {
     return this.tap(`tabs.${name}`, "tab");
   }

@@ -60,7 +60,12 @@ export function TrainingScreen({ navigation }: ScreenProps<"Training">) {
   const footer = shown.isRevealed ? (
     <RatingButtons shown={shown} mode={mode} />
   ) : (
-    <Button large takesOver label={t("training.reveal")} onPress={revealCard} />
+    <Button
+      large
+      takesOver={loop.ratings.length > 0}
+      label={t("training.reveal")}
+      onPress={revealCard}
+    />
   );
   return (
     <Screen header={header} footer={footer}>
