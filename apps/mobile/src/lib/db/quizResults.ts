@@ -4,7 +4,7 @@ import type { Queries } from "./database";
 import { anatomyQuizResults } from "./schema";
 
 export async function storeQuizResult(db: Queries, result: AnatomyQuizResult): Promise<void> {
-  await db.insert(anatomyQuizResults).values(result).onConflictDoNothing();
+  await db.insert(anatomyQuizResults).values(result);
 }
 
 /** By system id. */
