@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Image, useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
+import { clamp } from "../../lib/clamp";
 import type { Plate } from "../../lib/plates";
 import { Card } from "../ui";
 import { PinMark } from "./PinMark";
@@ -13,8 +14,6 @@ const OTHER_CONTENT_HEIGHT = 470;
 const HEIGHT = { min: 200, max: 380 };
 const MARGIN = 16;
 const LEADER = { x: 56, y: 40 };
-
-const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
 
 /** Where the art starts along one axis, with the spot as near the middle as its edges allow. */
 function offsetTowards(spot: number, artLength: number, frameLength: number): number {

@@ -4,6 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import Svg, { Line, Path, Polyline, Rect } from "react-native-svg";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { useFormats } from "../../hooks/useFormats";
+import { clamp } from "../../lib/clamp";
 import { useTheme } from "../../theme/theme";
 import { space } from "../../theme/tokens";
 import { Row, Stack, Text } from "../ui";
@@ -73,9 +74,7 @@ export function HistoryChart({ days, selectedIndex, onSelect }: Props) {
   const fromStart = (x: number) => (isRtl ? width - x : x);
   const centerOf = (index: number) => fromStart((index + 0.5) * slot);
   const select = ({ nativeEvent }: GestureResponderEvent) =>
-    onSelect(
-      Math.max(0, Math.min(days.length - 1, Math.floor(fromStart(nativeEvent.locationX) / slot))),
-    );
+    onSelect(clamp(Math.floor(fromStart(nativeEvent.locationX) / slot), 0, days.length - 1));
 
   const studied = days
     .map((day, index) => ({ ...day, x: centerOf(index) }))

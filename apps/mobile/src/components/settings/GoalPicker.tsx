@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { useGoalDraft } from "../../hooks/useGoalDraft";
+import { clamp } from "../../lib/clamp";
 import { Chip, FieldError, IconButton, Row, Stack, Text, TextField } from "../ui";
 
 const STEP = 5;
@@ -12,8 +13,7 @@ const PRESETS = [10, 20, 30, 50, 100];
 export function GoalPicker({ typed, setTyped, goal }: ReturnType<typeof useGoalDraft>) {
   const { t } = useTranslation();
   const { min, max, initial } = DAILY_GOAL;
-  const step = (by: number) => () =>
-    setTyped(String(Math.min(max, Math.max(min, (goal ?? initial) + by))));
+  const step = (by: number) => () => setTyped(String(clamp((goal ?? initial) + by, min, max)));
   return (
     <Stack>
       <Row>

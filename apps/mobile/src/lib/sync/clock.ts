@@ -1,4 +1,5 @@
 import { latestAcceptedStamp, nextStamp, type Instant } from "@wortvisite/shared";
+import { clamp } from "../clamp";
 import { updateAccount, type Account } from "../db/account";
 import type { Queries } from "../db/database";
 import { restampUnsentCards } from "../db/outbox";
@@ -14,7 +15,7 @@ export interface ClockReading {
 /** Moves the offset no further than the reading proves, so a late reply is no wrong clock. */
 function revisedOffset(known: number, { askedAt, serverTime, answeredAt }: ClockReading): number {
   const offsetAt = (deviceTime: Date) => Date.parse(serverTime) - deviceTime.getTime();
-  return Math.max(offsetAt(answeredAt), Math.min(known, offsetAt(askedAt)));
+  return clamp(known, offsetAt(answeredAt), offsetAt(askedAt));
 }
 
 /**
